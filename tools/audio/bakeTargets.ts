@@ -1,0 +1,14 @@
+import path from 'node:path'
+import type { Catalog } from '@config/catalog/defineCatalog'
+
+export function projectFile(...parts: string[]): string {
+  return path.join(__dirname, '../..', ...parts)
+}
+
+/** The entries named on the command line, or all of them. */
+export function chosenEntries<Entry>(
+  catalog: Catalog<Entry>,
+  ids = process.argv.slice(2)
+): readonly Entry[] {
+  return ids.length > 0 ? ids.map(catalog.get) : catalog.all
+}
