@@ -1,0 +1,28 @@
+export const RENDER_FAILURES = [
+  'cancelled',
+  'interrupted',
+  'noEncoder',
+  'contextLost',
+  'stalled',
+  'storageFull',
+  'missingFile',
+  'unknown',
+] as const
+export type RenderFailure = (typeof RENDER_FAILURES)[number]
+
+export interface Movie {
+  id: string
+  sceneId: string
+  filePath: string
+  takePath: string
+  /** A frame of the movie, written together with it. */
+  posterPath: string
+  durationMs: number
+  state: 'rendering' | 'ready' | 'failed'
+  failure: RenderFailure | null
+  /** The secret that deletes the upload. */
+  shareId: string | null
+  shareUrl: string | null
+  shareExpiresAt: string | null
+  createdAt: string
+}
