@@ -1,0 +1,4 @@
+import { runUntilSignal } from '@server/runUntilSignal'
+import { startLinkServer } from './startLinkServer'
+
+runUntilSignal(() => startLinkServer())

@@ -1,0 +1,5 @@
+import { runUntilSignal } from './runUntilSignal'
+import { readSettings } from './settings'
+import { startServer } from './startServer'
+
+runUntilSignal(() => startServer(readSettings(process.env), 'info'))
