@@ -1,0 +1,76 @@
+import {
+  AudioModule,
+  type AudioStreamBuffer,
+  getRecordingPermissionsAsync,
+  type PermissionResponse,
+  requestRecordingPermissionsAsync,
+} from 'expo-audio'
+import { openSettings } from 'expo-linking'
+import { CLIP_RATE } from '@modules/sound/clip'
+import type { Recording } from '@modules/sound/wav'
+import type {
+  Microphone,
+  MicrophoneAccess,
+  MicrophoneListener,
+  OpenMicrophone,
+} from '../microphone'
+import { enterPlaybackMode } from './audioMode'
+
+/** The stream reports no interruption. Its buffers just stop coming. */
+const STALL_MS = 1500
+
+function accessOf({ granted, status }: PermissionResponse): MicrophoneAccess {
+  if (granted) return 'granted'
+  return status === 'denied' ? 'denied' : 'unasked'
+}
+
+function firstChannel({ data, channels, sampleRate }: AudioStreamBuffer): Recording {
+  const interleaved = new Float32Array(data)
+  const samples = new Float32Array(Math.floor(interleaved.length / channels))
+  for (let index = 0; index < samples.length; index++)
+    samples[index] = interleaved[index * channels]
+  return { samples, sampleRate }
+}
+
+async function open({ onSound, onInterrupted }: MicrophoneListener): Promise<OpenMicrophone> {
+  const stream = new AudioModule.AudioStream({
+    sampleRate: CLIP_RATE,
+    channels: 1,
+    encoding: 'float32',
+  })
+  let stall: ReturnType<typeof setTimeout> | undefined
+  const expectSound = (): void => {
+    clearTimeout(stall)
+    stall = setTimeout(onInterrupted, STALL_MS)
+  }
+  const buffers = stream.addListener('audioStreamBuffer', (buffer) => {
+    expectSound()
+    onSound(firstChannel(buffer))
+  })
+  const close = async (): Promise<void> => {
+    clearTimeout(stall)
+    buffers.remove()
+    stream.stop()
+    stream.release()
+    // Even a failed start leaves iOS able only to record.
+    await enterPlaybackMode()
+  }
+
+  try {
+    await stream.start()
+  } catch (error) {
+    await close()
+    throw error
+  }
+  expectSound()
+  return { close }
+}
+
+export function createMicrophone(): Microphone {
+  return {
+    access: async () => accessOf(await getRecordingPermissionsAsync()),
+    requestAccess: async () => accessOf(await requestRecordingPermissionsAsync()),
+    open,
+    openSettings,
+  }
+}
