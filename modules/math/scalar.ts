@@ -24,3 +24,8 @@ export function turnBetween(from: number, to: number): number {
   const turn = (to - from) % TAU
   return turn > Math.PI ? turn - TAU : turn < -Math.PI ? turn + TAU : turn
 }
+
+/** Closes `share` of the gap to `goal`, and lands on it exactly so that rest is truly still. */
+export function ease(value: number, goal: number, share: number): number {
+  return Math.abs(goal - value) < 2e-4 ? goal : value + (goal - value) * share
+}
