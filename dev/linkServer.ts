@@ -1,4 +1,4 @@
 import { runUntilSignal } from '@server/runUntilSignal'
 import { startLinkServer } from './startLinkServer'
 
-runUntilSignal(() => startLinkServer())
+void runUntilSignal(() => startLinkServer())

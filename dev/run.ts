@@ -1,9 +1,9 @@
 import { spawn, spawnSync } from 'node:child_process'
 import { once } from 'node:events'
-import { parseArgs, promisify } from 'node:util'
-import closeWithGrace from 'close-with-grace'
+import { parseArgs } from 'node:util'
 import { lanNetwork } from 'lan-network'
 import treeKill from 'tree-kill'
+import { stopSignal } from '@server/runUntilSignal'
 import { startLinkServer } from './startLinkServer'
 
 const IN_TERMINAL = { shell: true, stdio: 'inherit' } as const
@@ -25,22 +25,16 @@ async function run(): Promise<void> {
     ...IN_TERMINAL,
     env: { ...process.env, EXPO_PUBLIC_LINK_SERVER: links?.address ?? '' },
   })
-  const expoExit = once(expo, 'exit')
+  // Expo runs below npm and two shells, which don't all pass a signal on.
+  void stopSignal().then(() => expo.pid && treeKill(expo.pid))
+
   if (links) console.info(`The link server is at ${links.address}`)
   console.info(`Open Scenonaut at http://localhost:${APP_PORT}`)
   if (host) console.info(`On a phone on this network, open exp://${host}:${APP_PORT}`)
 
-  let interrupted = false
-  const stopped = expoExit.then(() => links?.stop())
-  closeWithGrace({ delay: 15_000 }, async ({ err }) => {
-    interrupted = true
-    if (err) console.error(err)
-    // Expo runs below npm and two shells, which don't all pass a signal on.
-    if (expo.pid && expo.exitCode === null) await promisify<number, void>(treeKill)(expo.pid)
-    await stopped
-  })
-  await stopped
-  if (!interrupted) process.exitCode = expo.exitCode ?? 1
+  await once(expo, 'exit')
+  await links?.stop()
+  process.exitCode = expo.exitCode ?? 0
 }
 
 void run()

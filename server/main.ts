@@ -2,4 +2,4 @@ import { runUntilSignal } from './runUntilSignal'
 import { readSettings } from './settings'
 import { startServer } from './startServer'
 
-runUntilSignal(() => startServer(readSettings(process.env), 'info'))
+void runUntilSignal(() => startServer(readSettings(process.env), 'info'))
