@@ -24,7 +24,7 @@ const PASSING = 1.7
 const WINGS = { x: 24, y: 13, z: 5 }
 const SPIN_RATE = 8
 const WRECK_HEIGHT = 0.6
-const ENGINE_EVERY_MS = 800
+const ENGINE_EVERY_MS = 500
 
 /** Where a ship waits offstage: high up to one side, beyond every picture. */
 export function wingsFor(berth: Vec3): Vec3 {

@@ -100,7 +100,7 @@ export function sound(state: StageState, kind: MomentKind, figure: Figure): void
   })
 }
 
-const BURST_MS = { muzzle: 160, clash: 380, impact: 340, dust: 650, explosion: 1100 }
+const BURST_MS = { muzzle: 160, clash: 420, impact: 380, dust: 600, explosion: 1100 }
 
 export function burst(
   state: StageState,
