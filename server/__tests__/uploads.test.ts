@@ -33,7 +33,7 @@ it.each([
   ['a file behind the movie', 'not-a-movie', () => Buffer.concat([SHORT_MOVIE, SHORT_MOVIE])],
   ['a movie without its last byte', 'cut-short', () => SHORT_MOVIE.subarray(0, -1)],
   ['half an index', 'cut-short', () => SHORT_MOVIE.subarray(0, 400)],
-  ['182 seconds', 'too-long', () => makeMovie({ seconds: 182 })],
+  ['182 seconds', 'too-long', () => makeMovie({ seconds: 182, extraBytes: 4e6 })],
 ])('refuses %s as %s, and keeps nothing', async (_name, code, make) => {
   expect(await upload(server.url, await make())).toMatchObject({ status: 422, body: { code } })
   expect(await site.held()).toEqual(NOTHING)

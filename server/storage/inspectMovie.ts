@@ -1,5 +1,5 @@
 import type { FileHandle } from 'node:fs/promises'
-import { BufferSource, Input, MP4 } from 'mediabunny'
+import { CustomSource, Input, MP4 } from 'mediabunny'
 import { MAX_UPLOAD_SECONDS } from '../limits'
 import { Refusal } from '../refusal'
 
@@ -16,20 +16,19 @@ async function readAt(file: FileHandle, position: number, length: number): Promi
 }
 
 /** Mediabunny reads boxes in any order and forgives a missing end, so the layout is checked here. */
-async function findIndexEnd(file: FileHandle, totalBytes: number): Promise<number> {
-  const boxes: { type: string; end: number }[] = []
-  for (let count = 0, end = 0; count < MAX_BOXES && boxes.length < 3; count++) {
+async function checkLayout(file: FileHandle, totalBytes: number): Promise<void> {
+  const awaited = ['ftyp', 'moov', 'mdat']
+  let end = 0
+  for (let count = 0; count < MAX_BOXES && awaited.length > 0; count++) {
     const header = await readAt(file, end, BOX_HEADER_BYTES)
     const type = header.toString('latin1', 4, 8)
+    if (type === awaited[0]) awaited.shift()
+    else if (type !== 'free') break
     const size = header.readUInt32BE(0)
-    if (type !== 'free' && type !== ['ftyp', 'moov', 'mdat'][boxes.length]) break
     end += size === 1 ? Number(header.readBigUInt64BE(8)) : size
     if (end > totalBytes) throw new Refusal('cut-short')
-    if (type !== 'free') boxes.push({ type, end })
   }
-  const [, index, media] = boxes
-  if (media?.end !== totalBytes) throw new Refusal('not-a-movie')
-  return index.end
+  if (awaited.length > 0 || end < totalBytes) throw new Refusal('not-a-movie')
 }
 
 /** In seconds, or null if the tracks aren't the two that the app makes. */
@@ -47,8 +46,13 @@ async function readDuration(input: Input): Promise<number | null> {
 
 /** Refuses what isn't a whole movie of ours. It needs only the file's first HEAD_BYTES. */
 export async function inspectMovie(file: FileHandle, totalBytes: number): Promise<void> {
-  const head = await readAt(file, 0, await findIndexEnd(file, totalBytes))
-  const input = new Input({ formats: [MP4], source: new BufferSource(head) })
+  await checkLayout(file, totalBytes)
+  const source = new CustomSource({
+    // The final size, or Mediabunny would leave out the frames that have yet to arrive.
+    getSize: () => totalBytes,
+    read: (start, end) => readAt(file, start, end - start),
+  })
+  const input = new Input({ formats: [MP4], source })
   const seconds = await readDuration(input).catch(() => null)
   input.dispose()
   if (!seconds) throw new Refusal('not-a-movie')

@@ -153,3 +153,27 @@ footer {
 .notice h1 {
   color: white;
 }
+
+/* A phone on its side: the picture left, the words right. */
+@media (orientation: landscape) and (max-height: 500px) {
+  main:has(video) {
+    grid-template-columns: 3fr 2fr;
+    align-items: center;
+    gap: 8px 16px;
+    width: 100%;
+  }
+  video {
+    grid-area: 1 / 1 / 3;
+  }
+  h1 {
+    font-size: 1.375rem;
+  }
+  .details {
+    gap: 12px;
+    padding: 12px 16px;
+  }
+  .notice img {
+    width: 120px;
+    height: 90px;
+  }
+}
