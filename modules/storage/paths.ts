@@ -1,0 +1,24 @@
+export const SCENES_FOLDER = 'scenes'
+
+const ENDINGS = {
+  clip: 'wav',
+  moves: 'moves.json',
+  thumbnail: 'thumbnail.jpg',
+  take: 'take.json',
+  movie: 'mp4',
+  poster: 'poster.jpg',
+} as const
+
+export type SceneFileKind = keyof typeof ENDINGS
+
+export function sceneFolder(sceneId: string): string {
+  return `${SCENES_FOLDER}/${sceneId}`
+}
+
+export function sceneFilePath(sceneId: string, kind: SceneFileKind, fileId: string): string {
+  return `${sceneFolder(sceneId)}/${fileId}.${ENDINGS[kind]}`
+}
+
+export function sceneIdOfFile(path: string): string {
+  return path.split('/')[1]
+}

@@ -1,0 +1,30 @@
+import { SCENES_FOLDER } from '@modules/storage/paths'
+import { dataErased } from '../lifecycle'
+import { selectMovies } from '../selectors'
+import { noticeShown } from '../slices/noticeSlice'
+import type { AppThunk } from '../store'
+import { deviceLocale } from './launch'
+import { deleteUploads } from './uploadDeletes'
+
+/**
+ * Keeps only purchases, the gate's lock and deletes that are still queued. Resolves to false, with
+ * a notice, if anything else had to stay.
+ */
+export const deleteAllData =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { archive, autosave, files, system }) => {
+    const movies = selectMovies(getState())
+    if (!(await dispatch(deleteUploads(movies)))) return false
+    // An upload may have finished meanwhile.
+    if (selectMovies(getState()) !== movies) return dispatch(deleteAllData())
+    dispatch(dataErased({ deviceLocale: deviceLocale(system) }))
+    try {
+      await autosave.flush()
+      await files.remove(SCENES_FOLDER)
+      await archive.removeAllScenes()
+      return await autosave.confirm('settings')
+    } catch {
+      dispatch(noticeShown({ key: 'storage.notDeleted' }))
+      return false
+    }
+  }

@@ -1,0 +1,39 @@
+import type { Performance } from '@config/types/performance'
+import type { Scene } from '@config/types/scene'
+import { EMPTY_PERFORMANCE } from '@modules/performance/performance'
+import { performanceSchema } from '@modules/storage/takeSchema'
+import { readSealed, sealedBytes } from '../persistence/sealedFiles'
+import { selectScene } from '../selectors'
+import { noticeShown } from '../slices/noticeSlice'
+import type { AppThunk } from '../store'
+import { editScene } from './editing'
+import { removeOnceSaved, saveSceneFile } from './saving'
+
+/** `EMPTY_PERFORMANCE` if the scene has no moves, or if they can't be read, which it says. */
+export const loadKeptMoves =
+  (sceneId: string): AppThunk<Promise<Performance>> =>
+  async (dispatch, getState, { files }) => {
+    const path = selectScene(getState(), sceneId)?.performancePath
+    if (!path) return EMPTY_PERFORMANCE
+    const { data } = await readSealed(files, path, performanceSchema)
+    if (!data) dispatch(noticeShown({ key: 'storage.movesUnreadable' }))
+    return data ?? EMPTY_PERFORMANCE
+  }
+
+/** Keeps a performance, or clears the moves with null. With `alsoEdit`, it is still one Undo step. */
+export const keepMoves =
+  (
+    sceneId: string,
+    performance: Performance | null,
+    alsoEdit: (scene: Scene) => Scene = (scene) => scene
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch) => {
+    const path =
+      performance && (await dispatch(saveSceneFile(sceneId, 'moves', sealedBytes(performance))))
+    if (performance && !path) return false
+    const isKept = dispatch(
+      editScene(sceneId, (scene) => ({ ...alsoEdit(scene), performancePath: path }))
+    )
+    if (!isKept && path) await dispatch(removeOnceSaved(sceneId, [path]))
+    return isKept
+  }
