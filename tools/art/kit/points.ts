@@ -27,6 +27,12 @@ export function valueAlong(values: readonly number[], share: number): number {
   return lerp(values[index], values[index + 1] ?? values[index], position - index)
 }
 
+export function centreOf(outline: readonly FlatPoint[]): FlatPoint {
+  const mean = (axis: number): number =>
+    outline.reduce((sum, point) => sum + point[axis], 0) / outline.length
+  return [mean(0), mean(1)]
+}
+
 export function times<Item>(count: number, make: (index: number) => Item): Item[] {
   return Array.from({ length: count }, (_, index) => make(index))
 }

@@ -1,6 +1,7 @@
 import { MeshoptSimplifier } from 'meshoptimizer'
 import { BufferAttribute, BufferGeometry } from 'three'
 import { indicesOf } from './geometry'
+import { times } from './points'
 
 /** Await this once, before the first `simplify` or `sculpt`. */
 export const simplifierReady: Promise<void> = MeshoptSimplifier.ready
@@ -21,12 +22,12 @@ export function keepTriangles(geometry: BufferGeometry, indices: Iterable<number
   const used = [...new Set(corners)]
   const renumbered = new Map(used.map((vertex, index) => [vertex, index]))
   const kept = new BufferGeometry().setIndex(corners.map((vertex) => renumbered.get(vertex)!))
-  for (const [name, { array, itemSize }] of Object.entries(geometry.attributes)) {
+  for (const [name, { array, itemSize, normalized }] of Object.entries(geometry.attributes)) {
     const values = array.slice(0, used.length * itemSize)
     used.forEach((vertex, index) => {
       values.set(array.subarray(vertex * itemSize, (vertex + 1) * itemSize), index * itemSize)
     })
-    kept.setAttribute(name, new BufferAttribute(values, itemSize))
+    kept.setAttribute(name, new BufferAttribute(values, itemSize, normalized))
   }
   return kept
 }
@@ -38,14 +39,21 @@ export function simplify(
   { keep = 'normal', weight = 0.25, maxError, lockBorder = false }: SimplifyOptions = {}
 ): BufferGeometry {
   const indices = indicesOf(geometry)
-  const { array, itemSize } = geometry.attributes[keep]
+  const { position, skinWeight, [keep]: kept } = geometry.attributes
+  // Skin weights count too, or a straight sleeve would lose the rings that its elbow bends.
+  const traits = times(position.count, (vertex) => [
+    kept.getX(vertex),
+    kept.getY(vertex),
+    kept.getZ(vertex),
+    skinWeight ? skinWeight.getX(vertex) : 0,
+  ])
   const [simplified] = MeshoptSimplifier.simplifyWithAttributes(
     indices,
-    Float32Array.from(geometry.attributes.position.array),
+    Float32Array.from(position.array),
     3,
-    Float32Array.from(array),
-    itemSize,
-    [weight, weight, weight],
+    Float32Array.from(traits.flat()),
+    4,
+    [weight, weight, weight, 1],
     null,
     Math.min(indices.length, Math.round(triangles) * 3),
     maxError ?? 1,

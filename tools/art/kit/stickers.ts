@@ -2,7 +2,9 @@ import { type BufferGeometry, ShapeUtils, Vector2, Vector3 } from 'three'
 import { lerp, TAU } from '@modules/math/scalar'
 import { type Field, fieldNormal } from './fields'
 import { buildGeometry } from './geometry'
-import { type FlatPoint, spline, times, valueAlong } from './points'
+import { centreOf, type FlatPoint, spline, times, valueAlong } from './points'
+
+const STICKER = 'sticker'
 
 type Triangle = [number, number, number]
 
@@ -40,11 +42,17 @@ function project(
   const landed = points.map(([x, y]) => new Vector3(x, y, frontZ(field, x, y)))
   const facesAway = (triangle: Triangle): boolean =>
     ShapeUtils.isClockWise(triangle.map((corner) => new Vector2(...points[corner])))
-  return buildGeometry(
+  const sticker = buildGeometry(
     landed.flatMap(({ x, y, z }) => [x, y, z + lift]),
     triangles.flatMap((triangle) => (facesAway(triangle) ? triangle.reverse() : triangle)),
     landed.flatMap((point) => fieldNormal(field, point, 0.01).toArray())
   )
+  sticker.name = STICKER
+  return sticker
+}
+
+export function isSticker(geometry: BufferGeometry): boolean {
+  return geometry.name === STICKER
 }
 
 /**
@@ -58,9 +66,7 @@ export function decal(
   rings = 1
 ): BufferGeometry {
   const count = outline.length
-  const [centreX, centreY] = [0, 1].map(
-    (axis) => outline.reduce((sum, point) => sum + point[axis], 0) / count
-  )
+  const [centreX, centreY] = centreOf(outline)
   const points: FlatPoint[] = [[centreX, centreY]]
   const triangles: Triangle[] = []
   for (let ring = 1; ring <= rings; ring++) {
