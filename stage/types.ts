@@ -37,3 +37,16 @@ export interface StageQueries {
   /** Null if it is behind the camera. */
   project(position: Vec3): ViewPoint | null
 }
+
+export interface ViewSize {
+  width: number
+  height: number
+}
+
+/** What a screen can ask of its live view. */
+export interface StageHandle extends StageQueries {
+  /** Keeps the view drawing for a while. Call it whenever the picture is about to change. */
+  wake(): void
+  /** A JPEG of any frame of the scene, drawn off screen once its models have loaded. */
+  snapshot(frame: Frame, width: number, height: number): Promise<Uint8Array>
+}

@@ -1,0 +1,6 @@
+import { screenColor } from '../materials/screenColor'
+
+export const GOLD = screenColor('#ffd23f')
+export const FLAME = screenColor('#ff7a2e')
+export const SMOKE = screenColor('#b9a6dc')
+export const SELECTION = screenColor('#4dbbff')

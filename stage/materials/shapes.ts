@@ -1,0 +1,83 @@
+/** What a sprite or a mote can look like. Those up to `burst` are light, and the rest are solid. */
+export const SHAPE = {
+  haze: 0,
+  glow: 1,
+  bolt: 2,
+  sparkle: 3,
+  burst: 4,
+  ring: 5,
+  star: 6,
+  puff: 7,
+  flake: 8,
+  bubble: 9,
+  shadow: 10,
+} as const
+
+export type Shape = (typeof SHAPE)[keyof typeof SHAPE]
+
+export const SHAPE_VARYINGS_GLSL = /* glsl */ `
+  varying vec4 tint;
+  // Across the quad from -1 to 1, then how many radii longer than wide each half is, then the shape.
+  varying vec4 spot;
+`
+
+/** Every shape is drawn by formula, so the stage needs no textures. */
+export const SHAPE_FRAGMENT_GLSL = /* glsl */ `
+  ${SHAPE_VARYINGS_GLSL}
+
+  float within(float edge, float blur, float value) {
+    return 1. - smoothstep(edge - blur, edge, value);
+  }
+
+  vec4 light(float halo, float core) {
+    return vec4(mix(tint.rgb * halo, vec3(1.), core), max(halo * .55, core));
+  }
+
+  vec4 solid(vec3 paint, float cover) {
+    return vec4(paint, 1.) * cover;
+  }
+
+  vec4 draw(int shape, vec2 point, float pixel) {
+    float radius = length(point);
+    float falloff = max(0., 1. - radius);
+    if (shape == ${SHAPE.shadow}) return solid(tint.rgb, within(1., .7, radius));
+    if (shape == ${SHAPE.haze}) return light(falloff * falloff, 0.);
+    if (shape == ${SHAPE.glow}) return light(falloff * falloff * 1.6, within(.3, .25, radius));
+    if (shape == ${SHAPE.bolt}) return light(within(1., .55, radius), within(.42, .2, radius));
+    if (shape == ${SHAPE.flake}) return solid(tint.rgb, within(1., .5, radius));
+    if (shape == ${SHAPE.sparkle}) {
+      float arms = sqrt(abs(point.x)) + sqrt(abs(point.y));
+      return light(max(within(1., .15, arms), falloff * falloff), within(.75, .3, arms));
+    }
+    if (shape == ${SHAPE.ring}) {
+      float offLine = abs(radius - .82);
+      return light(within(.18, .2, offLine) * .8, within(.035 + pixel, pixel * 1.5, offLine));
+    }
+    if (shape == ${SHAPE.bubble}) {
+      float glint = within(.24, .12, distance(point, vec2(-.35, .4)));
+      float skin = within(1., pixel * 1.5, radius) * (.12 + .7 * smoothstep(.6, 1., radius));
+      return light(skin, glint);
+    }
+
+    float angle = atan(point.x, point.y + 1e-5);
+    if (shape == ${SHAPE.burst}) {
+      float spike = abs(fract(angle * 1.5915) * 2. - 1.);
+      float reach = .3 + spike * spike * (.52 + .17 * cos(angle * 5.));
+      float rays = within(reach, pixel * 2., radius);
+      return mix(light(falloff * falloff, 0.), solid(mix(tint.rgb, vec3(1.), within(.75, .4, radius / reach)), 1.), rays);
+    }
+    if (shape == ${SHAPE.star}) {
+      float fromPoint = abs(fract(angle * .7958 + .5) - .5) * 1.2566;
+      float outward = radius * cos(fromPoint - 1.1);
+      return solid(mix(tint.rgb, vec3(1.), falloff * .7), within(.44, pixel * 1.5, outward));
+    }
+    float billow = .86 + .14 * abs(sin(angle * 2.5));
+    float sunlit = within(.95, .25, distance(point, vec2(-.2, .3)));
+    return solid(tint.rgb * mix(vec3(.8, .7, .86), vec3(1.06), sunlit), within(billow, .05 + pixel, radius));
+  }
+
+  void main() {
+    vec2 point = vec2(sign(spot.x) * max(0., abs(spot.x) * (1. + spot.z) - spot.z), spot.y);
+    gl_FragColor = draw(int(spot.w + .5), point, fwidth(spot.y)) * tint.a;
+  }
+`

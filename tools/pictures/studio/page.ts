@@ -1,0 +1,35 @@
+import { WebGLRenderer } from 'three'
+import type { ReadAsset } from '@stage/assets/assetShelf'
+import { createStage } from '@stage/createStage'
+import type { Layer } from '@stage/layers'
+import { contentsOfFrame, type StudioShot } from './shot'
+
+declare const readAsset: ReadAsset
+
+const WORLD_LAYERS: readonly string[] = [
+  'stage',
+  'surround',
+  'sky',
+  'floorMarks',
+  'halos',
+  'motes',
+] satisfies Layer[]
+
+const stage = createStage(readAsset)
+const renderer = new WebGLRenderer({ alpha: true })
+
+async function shoot(shot: StudioShot): Promise<Uint8Array> {
+  const { width, height } = shot
+  await stage.load(contentsOfFrame(shot.frame), shot.detail)
+  stage.show(shot, shot)
+  stage.scene.traverse(({ layers, name }) =>
+    layers.set(shot.cutOut && WORLD_LAYERS.includes(name) ? 1 : 0)
+  )
+  renderer.setSize(width, height)
+  renderer.render(stage.scene, stage.camera)
+  const paper = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!
+  paper.drawImage(renderer.domElement, 0, 0)
+  return new Uint8Array(paper.getImageData(0, 0, width, height).data.buffer)
+}
+
+Object.assign(window, { shoot })
