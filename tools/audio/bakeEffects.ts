@@ -1,15 +1,13 @@
+import { writeFileSync } from 'node:fs'
 import { SOUND_EFFECTS } from '@config/catalog/soundEffects'
+import { encodeWav } from '@modules/sound/wav'
 import { chosenEntries, projectFile } from './bakeTargets'
 import { renderEffect } from './effects/renderEffect'
 import { EFFECT_RATE } from './effects/synth'
-import { writeSound } from './programs'
 
 for (const effect of chosenEntries(SOUND_EFFECTS)) {
   effect.audioPaths.forEach((audioPath, variation) => {
-    writeSound(projectFile('assets', audioPath), {
-      samples: renderEffect(effect, variation),
-      sampleRate: EFFECT_RATE,
-      channels: 1,
-    })
+    const samples = renderEffect(effect, variation)
+    writeFileSync(projectFile('assets', audioPath), encodeWav({ samples, sampleRate: EFFECT_RATE }))
   })
 }

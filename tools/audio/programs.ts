@@ -1,14 +1,7 @@
 import { spawnSync } from 'node:child_process'
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs'
+import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
-
-export interface Sound {
-  /** Interleaved, when there are two channels. */
-  samples: Float32Array
-  sampleRate: number
-  channels: 1 | 2
-}
 
 export function runProgram(
   program: string,
@@ -30,13 +23,4 @@ export function inScratchFolder<Result>(work: (folder: string) => Result): Resul
   } finally {
     rmSync(folder, { recursive: true })
   }
-}
-
-export function writeSound(file: string, sound: Sound): void {
-  mkdirSync(path.dirname(file), { recursive: true })
-  runProgram(
-    'ffmpeg',
-    ['-y', '-f', 'f32le', '-ar', sound.sampleRate, '-ac', 1, '-i', '-', '-bitexact', file],
-    sound.samples
-  )
 }
