@@ -1,4 +1,4 @@
-import { blend, egg, strand } from '../kit/fields'
+import { blend, egg, grow, strand } from '../kit/fields'
 import { cushion, gem, piping, rounded, star } from '../kit/ornaments'
 import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
@@ -8,7 +8,7 @@ import type { Blueprint } from '../rig/blueprint'
 import { GOLD } from '../rig/palette'
 import { bright, fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
 import { CLOAK, WAIST } from '../rig/skeleton'
-import { armBand, arms, boots, fists, legs, wrap } from './shared/body'
+import { armBand, arms, boots, fists, legBand, legs, wrap } from './shared/body'
 import { character } from './shared/character'
 import { cape, capePoint, skirt } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
@@ -20,12 +20,13 @@ const PORCELAIN = '#fff0f2'
 const CROWN_BASE: Point = [0, 1.72, 0.02]
 const CAPE = { length: 0.92, flare: 0.44 }
 
+const SKULL = blend(
+  0.14,
+  egg([0, 1.37, 0.05], [0.31, 0.27, 0.29]),
+  egg([0, 1.2, 0.12], [0.2, 0.16, 0.2])
+)
 const FACE: Face = {
-  surface: blend(
-    0.14,
-    egg([0, 1.37, 0.05], [0.31, 0.27, 0.29]),
-    egg([0, 1.2, 0.12], [0.2, 0.16, 0.2])
-  ),
+  surface: grow(SKULL, 0.008),
   eye: [0.13, 1.335],
   eyeSize: 0.92,
   mouthY: 1.165,
@@ -48,8 +49,8 @@ function mask(): Parts {
     12
   )
   return [
-    skull(FACE, PORCELAIN, '#ffa8c8', 440),
-    paired(glossy(GOLD, decal(FACE.surface, wing, 0.001, 3))),
+    skull({ ...FACE, surface: SKULL }, PORCELAIN, '#ffa8c8', 440),
+    paired(glossy(GOLD, decal(FACE.surface, wing, -0.002, 3))),
     glossy(ROSE, decal(FACE.surface, lips, 0.002)),
     nose(FACE, '#ffd8e0', 0.022),
   ]
@@ -61,7 +62,7 @@ function hood(): Parts {
     [0.2, 0.12, 0.015]
   )
   const cowl = blend(0.14, egg([0, 1.36, -0.01], [0.385, 0.385, 0.37]), peak)
-  const { shell, edge } = openFronted(cowl, { y: 1.32, halfSize: [0.295, 0.265] }, 520)
+  const { shell, edge } = openFronted(cowl, { y: 1.32, halfSize: [0.295, 0.265] }, 760)
   return [satin(fade('#8444ec', 1.1, '#bc84ff', 1.75), shell), satin(ROSE, piping(edge, 0.034))]
 }
 
@@ -134,6 +135,7 @@ function gown(accent: string): Parts {
     on('fore', paired(satin(ROSE, armBand(0.49, 0.078, 0.06, 0.115)))),
     fists(PORCELAIN),
     legs('#f0d0ff', [0.08, 0.085, 0.075, 0.07]),
+    on('shin', paired(glossy(GOLD, legBand(0.26, 0.09, 0.025)))),
     boots('#8444ec', ROSE),
   ]
 }

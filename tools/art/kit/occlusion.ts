@@ -2,11 +2,10 @@ import { type BufferGeometry, DoubleSide, type Intersection, Quaternion, Ray, Ve
 import { MeshBVH } from 'three-mesh-bvh'
 import { forEachVertex } from './geometry'
 import { SELF_LIT } from './paint'
-import { times } from './points'
+import { GOLDEN_ANGLE, times } from './points'
 
 export type Tracer = (origin: Vector3, direction: Vector3, reach: number) => Intersection | null
 
-const GOLDEN_ANGLE = 2.39996
 const RAYS = 32
 const DEEPEST_SHADE = 0.55
 

@@ -5,6 +5,9 @@ import { lerp } from '@modules/math/scalar'
 export type Point = readonly [x: number, y: number, z: number]
 export type FlatPoint = readonly [x: number, y: number]
 
+/** Turning by this each time spreads points evenly. */
+export const GOLDEN_ANGLE = 2.39996
+
 export function vector([x, y, z = 0]: Point | FlatPoint): Vector3 {
   return new Vector3(x, y, z)
 }

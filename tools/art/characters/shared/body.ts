@@ -1,5 +1,5 @@
 import type { BufferGeometry } from 'three'
-import { blend, box, capsule, egg, type Field, grow, intersect, slab } from '../../kit/fields'
+import { ball, blend, box, capsule, egg, type Field, grow, intersect, slab } from '../../kit/fields'
 import { aim, band } from '../../kit/ornaments'
 import type { Paint } from '../../kit/paint'
 import { type Point, through } from '../../kit/points'
@@ -102,4 +102,9 @@ export function legBand(
 
 export function shoulderPlate(radius: number): BufferGeometry {
   return sculpt(wrap(egg([0.29, 0.9, 0], [radius, radius * 0.9, radius]), 0, 0.87, 2), 130, 36)
+}
+
+/** Overlapping balls: wool, fur or a cloud of hair. */
+export function fluff(centres: Point[], radius: number): Field {
+  return blend(radius * 0.15, ...centres.map((centre) => ball(centre, radius)))
 }

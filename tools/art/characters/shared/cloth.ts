@@ -1,10 +1,11 @@
 import type { BufferGeometry } from 'three'
 import { lerp, TAU } from '@modules/math/scalar'
 import { flip, weld } from '../../kit/geometry'
+import { cushion, rounded } from '../../kit/ornaments'
 import type { Paint } from '../../kit/paint'
-import type { Point } from '../../kit/points'
+import { type Point, through } from '../../kit/points'
 import { sheet } from '../../kit/shapes'
-import { matte, on, type Parts } from '../../rig/parts'
+import { matte, on, paired, type Parts } from '../../rig/parts'
 import { CLOAK, HEM } from '../../rig/skeleton'
 
 interface Cut {
@@ -56,5 +57,11 @@ export function skirt(
     HEM,
     matte(colour, weld(tier(0, TRIM_FROM, 3)), weld(flip(tier(0, 1, 1)))),
     matte(trim, weld(tier(TRIM_FROM, 1, 1)))
+  )
+}
+
+export function bowTie(z: number): Parts {
+  return paired(
+    cushion(rounded(through([0, 0.92], [0.13, 0.86], [0.13, 0.98]), 9), 0.035).translate(0, 0, z)
   )
 }

@@ -1,12 +1,13 @@
 import type { BufferGeometry } from 'three'
 import { smoothstep } from '@modules/math/scalar'
-import { ball, blend, egg, type Field, subtract, symmetric } from '../../kit/fields'
-import { bead } from '../../kit/ornaments'
+import { ball, blend, egg, type Field, fieldNormal, subtract, symmetric } from '../../kit/fields'
+import { aim, band, bead } from '../../kit/ornaments'
 import { mix } from '../../kit/paint'
 import { type FlatPoint, type Point, through, vector } from '../../kit/points'
 import { sculpt } from '../../kit/sculpt'
+import { hoop } from '../../kit/shapes'
 import { decal, frontZ, oval } from '../../kit/stickers'
-import { matte, paired, type Parts, satin } from '../../rig/parts'
+import { bright, fade, glossy, matte, paired, type Parts, satin } from '../../rig/parts'
 import { type Face, nearEye } from './face'
 
 /** Full cheeks, and eyes that sit low and wide. */
@@ -89,4 +90,25 @@ export function openFronted(
       onFront(solid, point)
     ),
   }
+}
+
+/** A round lens in a rim, facing +Z at the origin. */
+export function lens(radius: number, rim: string, glass: string): Parts {
+  return [
+    glossy(rim, band(radius, 0.035).rotateX(Math.PI / 2)),
+    bright(
+      fade(glass, -radius / 2, '#ffffff', radius * 1.6),
+      bead([0, 0, 0.03], radius * 0.78, [1, 1, 0.35])
+    ),
+  ]
+}
+
+/** An empty frame in front of the left eye. */
+export function eyeglass({ surface, eye }: Face, radius: number): BufferGeometry {
+  const [x, y, z] = onFront(surface, eye)
+  return aim(
+    hoop(radius, 0.014, 18),
+    [x, y, z + 0.035],
+    fieldNormal(surface, vector([x, y, z]), 0.01).toArray()
+  )
 }

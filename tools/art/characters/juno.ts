@@ -1,0 +1,101 @@
+import { ball, blend, egg } from '../kit/fields'
+import { bead, cushion, rod } from '../kit/ornaments'
+import { type Point, through, times } from '../kit/points'
+import { sculpt } from '../kit/sculpt'
+import { lathe } from '../kit/shapes'
+import { decal, oval } from '../kit/stickers'
+import type { Blueprint } from '../rig/blueprint'
+import { CREAM, GOLD } from '../rig/palette'
+import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
+import { bending, WAIST } from '../rig/skeleton'
+import { armBand, arms, boots, fists, fluff, legs, TORSOS, wrap } from './shared/body'
+import { character } from './shared/character'
+import { brows, eyes, mouth } from './shared/face'
+import { eyeglass, HAIR_CAP, nose, ROUND_FACE, skull } from './shared/head'
+
+const JACKET = '#ff86b0'
+const SKIN = '#a8643c'
+const PLUM = '#8040a0'
+const HAIR = fade('#d8ccf8', 1.3, '#ffffff', 1.9)
+const BUN_ROOT: Point = [0, 1.68, -0.08]
+
+function hair(accent: string): Parts {
+  const curls = times(9, (curl): Point => {
+    const angle = (curl - 4) * 0.4
+    return [Math.sin(angle) * 0.345, 1.38 + Math.cos(angle) * 0.255, 0.05 + Math.cos(angle) * 0.13]
+  })
+  const bun = blend(0.02, egg([0, 1.83, -0.08], [0.22, 0.14, 0.21]), ball([0, 2, -0.08], 0.125))
+  return [
+    on('head', satin(HAIR, sculpt(blend(0.02, HAIR_CAP, fluff(curls, 0.098)), 820, 54))),
+    on(
+      bending('head', 1.66, 'hair', 1.9),
+      satin(HAIR, sculpt(bun, 260)),
+      paired(
+        glossy(GOLD, rod([-0.28, 1.76, -0.06], [0.38, 2.04, -0.06], 0.008, 0.016)),
+        glowing(accent, bead([0.39, 2.045, -0.06], 0.044))
+      )
+    ),
+  ]
+}
+
+function rocket(accent: string): Parts {
+  const fin = through([0.1, 0.5], [0.3, 0.36], [0.27, 0.56], [0.12, 0.7])
+  return moved(
+    (part) => part.translate(0, 0, -0.39),
+    glossy(CREAM, lathe(through([0.08, 0.45], [0.145, 0.6], [0.155, 0.76], [0.13, 0.9]), 12)),
+    glossy(
+      '#18c0b8',
+      lathe(through([0.135, 0.89], [0.085, 1], [0, 1.08]), 12),
+      paired(cushion(fin, 0.03))
+    ),
+    glowing(accent, bead([0, 0.43, 0], 0.08, [1, 1.7, 1]))
+  )
+}
+
+function outfit(accent: string): Parts {
+  const torso = TORSOS.round
+  const collar = oval([0, 0.01], [0.19, 0.18], { corners: 10 }).map(([x, z]): Point => [
+    x,
+    0.97 - z * 0.25,
+    z,
+  ])
+  const buttons = [0.6, 0.7, 0.8].map((y) =>
+    decal(torso, oval([0, y], [0.024, 0.024], { corners: 8 }), 0.022)
+  )
+  return [
+    on(WAIST, satin(JACKET, sculpt(wrap(torso, 0.015, 0.53, 2), 280)), glossy(PLUM, buttons)),
+    on(
+      'hips',
+      matte(PLUM, sculpt(wrap(torso, 0, 0, 0.56), 90)),
+      matte(CREAM, sculpt(wrap(torso, 0.03, 0.5, 0.56), 130))
+    ),
+    on('chest', matte(CREAM, sculpt(fluff(collar, 0.068), 280)), rocket(accent)),
+    arms(JACKET, [0.09, 0.095, 0.08, 0.078, 0.06]),
+    on('fore', paired(matte(CREAM, armBand(0.515, 0.092, 0.035)))),
+    fists(SKIN, 0.92),
+    legs(PLUM, [0.11, 0.115, 0.105, 0.085]),
+    boots(JACKET, CREAM),
+  ]
+}
+
+/** A round grandmother with knitting needles in her bun and a rocket on her back. */
+export function blueprint(accent: string): Blueprint {
+  return character(ROUND_FACE, BUN_ROOT, [
+    on(
+      'head',
+      skull(ROUND_FACE, SKIN, '#d05850', 520),
+      nose(ROUND_FACE, '#985430', 0.034),
+      glossy(
+        '#30e0d0',
+        paired(eyeglass(ROUND_FACE, 0.112)),
+        rod([-0.04, 1.31, 0.375], [0.04, 1.31, 0.375], 0.012)
+      ),
+      paired(glossy(GOLD, bead([0.355, 1.2, 0.04], 0.04)))
+    ),
+    eyes(ROUND_FACE, '#d08838', { lashes: true }),
+    brows(ROUND_FACE, '#f4f0ff', { slant: -0.006 }),
+    mouth(ROUND_FACE, { smile: 0.032, line: '#70102c' }),
+    hair(accent),
+    outfit(accent),
+  ])
+}
