@@ -14,9 +14,9 @@ export const deleteAllData =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { archive, autosave, files, system }) => {
     const movies = selectMovies(getState())
-    if (!(await dispatch(deleteUploads(movies)))) return false
-    // An upload may have finished meanwhile.
-    if (selectMovies(getState()) !== movies) return dispatch(deleteAllData())
+    if (movies.some(({ shareId }) => shareId)) {
+      return (await dispatch(deleteUploads(movies))) && dispatch(deleteAllData())
+    }
     dispatch(dataErased({ deviceLocale: deviceLocale(system) }))
     try {
       await autosave.flush()

@@ -6,7 +6,7 @@ import { takeSchema } from '@modules/storage/takeSchema'
 import { movieTiming } from '@modules/titles/timing'
 import type { Link } from '@services/links'
 import { readSealed, sealedBytes } from '../persistence/sealedFiles'
-import { selectMovie } from '../selectors'
+import { selectMovie, selectScene } from '../selectors'
 import { movieAdded, movieChanged, movieRemoved } from '../slices/sceneSlice'
 import type { AppThunk } from '../store'
 import { openForEditing } from './editing'
@@ -31,11 +31,11 @@ export const hasRoomToRecord =
 /** Saves a take as a movie that is yet to be rendered. Null, with a notice, if it can't. */
 export const createMovie =
   (take: Take): AppThunk<Promise<string | null>> =>
-  async (dispatch, _getState, { system }) => {
+  async (dispatch, getState, { system }) => {
     const sceneId = take.scene.id
     if (!dispatch(openForEditing(sceneId))) return null
     const takePath = await dispatch(saveSceneFile(sceneId, 'take', sealedBytes(take)))
-    if (!takePath) return null
+    if (!takePath || !selectScene(getState(), sceneId)) return null
     const id = system.newId()
     dispatch(
       movieAdded({
@@ -86,12 +86,9 @@ export const keepLink =
 /** Deletes a movie's upload, now or at a later launch. False, with a notice, if neither can be. */
 export const withdrawLink =
   (movieId: string): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
+  (dispatch, getState) => {
     const movie = selectMovie(getState(), movieId)
-    if (!movie?.shareId) return true
-    if (!(await dispatch(deleteUploads([movie])))) return false
-    await dispatch(changeMovie(movieId, NO_LINK))
-    return true
+    return dispatch(deleteUploads(movie ? [movie] : []))
   }
 
 /** Deletes a movie with its take, poster and upload. */

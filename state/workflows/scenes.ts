@@ -102,9 +102,10 @@ export const deleteScene =
   async (dispatch, getState) => {
     const movies = getState().scenes[sceneId]?.movies
     if (!movies) return true
-    if (!(await dispatch(deleteUploads(movies)))) return false
-    // An upload may have finished meanwhile.
-    if (getState().scenes[sceneId]?.movies !== movies) return dispatch(deleteScene(sceneId))
+    // It starts over after the wait, in which another upload may have finished.
+    if (movies.some(({ shareId }) => shareId)) {
+      return (await dispatch(deleteUploads(movies))) && dispatch(deleteScene(sceneId))
+    }
     dispatch(sceneRemoved({ sceneId }))
     await dispatch(removeDeleted([sceneFolder(sceneId)]))
     return true

@@ -1,6 +1,10 @@
 import type { Movie } from '@config/types/movie'
+import { NO_LINK } from '@modules/storage/repairs'
+import { selectMovies } from '../selectors'
+import { movieChanged } from '../slices/sceneSlice'
 import { uploadDeletesDropped, uploadDeletesQueued } from '../slices/uploadDeleteSlice'
 import type { AppThunk } from '../store'
+import { flushSaves } from './saving'
 
 /** Asks the server to delete uploads that are queued. Those that fail stay for the next launch. */
 export const sendUploadDeletes =
@@ -15,9 +19,19 @@ export const sendUploadDeletes =
     )
   }
 
+const forgetLinks =
+  (shareIds: readonly string[]): AppThunk<Promise<void>> =>
+  (dispatch, getState) => {
+    for (const movie of selectMovies(getState())) {
+      if (shareIds.includes(movie.shareId ?? '')) dispatch(movieChanged({ ...movie, ...NO_LINK }))
+    }
+    return dispatch(flushSaves())
+  }
+
 /**
- * Resolves to true once the secrets of these uploads may be forgotten, because each is stored in
- * the queue or its upload is gone. It waits for the server only if the queue can't be stored.
+ * Takes the links off these movies and deletes their uploads. A secret is forgotten only once it is
+ * stored in the queue or its upload is gone, so this waits for the server only if the queue can't be
+ * stored. Resolves to false if a link had to stay.
  */
 export const deleteUploads =
   (movies: readonly Pick<Movie, 'shareId'>[]): AppThunk<Promise<boolean>> =>
@@ -25,11 +39,14 @@ export const deleteUploads =
     const shareIds = movies.flatMap(({ shareId }) => shareId ?? [])
     if (shareIds.length === 0) return true
     dispatch(uploadDeletesQueued(shareIds))
-    const isStored = await autosave.confirm('uploadDeletes')
-    const sending = dispatch(sendUploadDeletes(shareIds))
-    if (isStored) return true
-    await sending
+    if (await autosave.confirm('uploadDeletes')) {
+      await dispatch(forgetLinks(shareIds))
+      void dispatch(sendUploadDeletes(shareIds))
+      return true
+    }
+    await dispatch(sendUploadDeletes(shareIds))
     const unsent = shareIds.filter((shareId) => getState().uploadDeletes.includes(shareId))
     dispatch(uploadDeletesDropped(unsent))
+    await dispatch(forgetLinks(shareIds.filter((shareId) => !unsent.includes(shareId))))
     return unsent.length === 0
   }
