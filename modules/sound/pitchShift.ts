@@ -2,21 +2,16 @@ import { samplesIn } from './samples'
 import { inSlices, type Sliced } from './slices'
 
 const HOP_MS = 30
-const OVERLAP_MS = 12
+const OVERLAP_MS = 10
 /** Either way. Together they span one period of a 70 Hz voice. */
 const SEARCH_MS = 7
 const COARSE_RATE = 4000
 
-function* thinned(samples: Float32Array, stride: number): Sliced<Float32Array> {
-  const coarse = new Float32Array(Math.floor(samples.length / stride))
-  yield* inSlices(coarse.length, (from, to) => {
-    for (let index = from; index < to; index++) {
-      let sum = 0
-      for (let at = index * stride, end = at + stride; at < end; at += 2) sum += samples[at]
-      coarse[index] = sum
-    }
-  })
-  return coarse
+function thinInto(coarse: Float32Array, samples: Float32Array, stride: number): void {
+  const half = stride >> 1
+  for (let index = 0, at = 0, length = coarse.length; index < length; index++, at += stride) {
+    coarse[index] = samples[at] + samples[at + half]
+  }
 }
 
 /** The start, from `first` to `last`, of the stretch that is most like the one at `model`. */
@@ -88,7 +83,10 @@ export function* lowerPitch(
 
   const input = new Float32Array(samples.length + 2 * (hop + search))
   input.set(samples)
-  const coarse = yield* thinned(input, stride)
+  const coarse = new Float32Array(Math.floor(input.length / stride))
+  yield* inSlices(coarse.length, (from, to) =>
+    thinInto(coarse.subarray(from, to), input.subarray(from * stride), stride)
+  )
   const output = new Float32Array(samples.length)
 
   let start = 0
@@ -102,11 +100,11 @@ export function* lowerPitch(
         thin(at - search),
         thin(at + search),
         thin(compared),
-        1
+        2
       )
       const near = model + (match - thin(model)) * stride
       start =
-        bestMatch(input, model, near - halfStride, near + halfStride, compared, halfStride) +
+        bestMatch(input, model, near - halfStride, near + halfStride, compared, stride) +
         onward -
         model
     }

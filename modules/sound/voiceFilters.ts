@@ -12,7 +12,8 @@ export const TROOPER_TAIL_MS = 200
 
 const PEAK = 0.9
 const RADIO_LOW_CUT = { pass: 'high', hz: 300, order: 4 } as const
-const RADIO_HIGH_CUT = { pass: 'low', hz: 3000, order: 6 } as const
+// A child's vowels reach nearly 4 kHz. A steep cut any lower makes the words hard to follow.
+const RADIO_HIGH_CUT = { pass: 'low', hz: 3800, order: 8 } as const
 
 type Recipe = (samples: Float32Array, sampleRate: number) => Sliced<Float32Array>
 
@@ -32,11 +33,12 @@ const RECIPES: Record<VoiceFilter, Recipe> = {
   *pilot(samples, sampleRate) {
     const voice = samples.slice()
     yield* butterworth(voice, sampleRate, { pass: 'high', hz: 200, order: 2 })
-    yield* distort(voice, 1.5)
+    yield* distort(voice, 1)
     // Distortion makes new tones above and below the band, so the band is cut after it.
     yield* butterworth(voice, sampleRate, RADIO_LOW_CUT)
+    yield* butterworth(voice, sampleRate, { pass: 'low', hz: 3000, order: 2 })
     yield* butterworth(voice, sampleRate, RADIO_HIGH_CUT)
-    yield* normalise(voice, PEAK, 1.4)
+    yield* normalise(voice, PEAK, 1.8)
     return voice
   },
 
