@@ -1,7 +1,16 @@
-import { type BufferGeometry, ExtrudeGeometry, Shape, Vector2, Vector3 } from 'three'
+import {
+  type BufferGeometry,
+  ExtrudeGeometry,
+  IcosahedronGeometry,
+  Shape,
+  Vector2,
+  Vector3,
+} from 'three'
 import { ImprovedNoise } from 'three/addons/math/ImprovedNoise.js'
 import { lerp, TAU } from '@modules/math/scalar'
 import { weld } from '../kit/geometry'
+import type { Paint } from '../kit/paint'
+import { type Point, vector } from '../kit/points'
 import { sheet } from '../kit/shapes'
 import { degreesApart, polar } from './compass'
 import type { Outline } from './outlines'
@@ -56,4 +65,21 @@ export function ridges(site: Site, colour: string, pass: number, tallness = 1): 
     })
     site.glowing.add(colour, strip)
   }
+}
+
+/** Finds sites on a terrain, each facing the stage. */
+export function groundFinder(
+  site: Site,
+  heightAt: (point: Vector3) => number
+): (bearing: number, radius: number, scale?: number) => Site {
+  return (bearing, radius, scale) =>
+    site.around(bearing, radius, heightAt(vector(polar(bearing, radius))), scale)
+}
+
+/** A boulder about a metre in radius. */
+export function boulder(site: Site, colour: Paint): void {
+  const scale: Point = [site.random(0.9, 1.3), site.random(0.6, 0.85), 1]
+  site
+    .posed({ turn: site.random(0, 360), scale })
+    .faceted.add(colour, new IcosahedronGeometry().rotateX(site.random(0, 3)))
 }
