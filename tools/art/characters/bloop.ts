@@ -2,10 +2,10 @@ import { blend, capsule, egg, symmetric } from '../kit/fields'
 import { bead, rod } from '../kit/ornaments'
 import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
-import { lathe, sweep } from '../kit/shapes'
+import { hoop, lathe, sweep } from '../kit/shapes'
 import { decal, oval, stroke } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
-import { CREAM, STEEL } from '../rig/palette'
+import { CREAM, GOLD, STEEL } from '../rig/palette'
 import { fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
 import { arms, boots, fists, legBand, legs } from './shared/body'
@@ -36,12 +36,12 @@ const FACE: Face = {
 
 /** A cooking pot for a rucksack, and a spoon as long as he is. */
 function lunchKit(): Parts {
-  const pot = lathe(
-    through([0, 0], [0.15, 0.02], [0.2, 0.14], [0.18, 0.27], [0.21, 0.3], [0, 0.36]),
-    12
-  )
+  const pot = lathe(through([0, 0], [0.15, 0.02], [0.2, 0.14], [0.18, 0.27], [0, 0.27]), 16)
   return [
     glossy(POT, pot.translate(0, 0.52, -0.4)),
+    glossy(CREAM, hoop(0.185, 0.028, 16).translate(0, 0.8, -0.4)),
+    glossy('#ff3d5a', bead([-0.07, 0.83, -0.44], 0.075)),
+    glossy(GOLD, bead([0.06, 0.82, -0.49], 0.058)),
     glossy(
       STEEL,
       rod([0, 0.8, -0.42], [0.5, 1.36, -0.38], 0.03),
@@ -64,7 +64,7 @@ function tummy(): Parts {
     ),
   ]
   return [
-    satin(SKIN, sculpt(belly, 420)),
+    satin(SKIN, sculpt(belly, 560)),
     matte(POT, decal(belly, oval([0, 0.75], [0.2, 0.2], { corners: 20 }), 0.005, 3)),
     matte(CREAM, decal(belly, oval([0, 0.76], [0.168, 0.178], { corners: 20 }), 0.01, 3)),
     cherry(-0.045),
@@ -86,7 +86,7 @@ export function blueprint(accent: string): Blueprint {
   return character(FACE, SPROUT_ROOT, [
     on(
       'head',
-      satin(fade(SKIN, 1.2, '#c0f050', 1.9), sculpt(FACE.surface, 1400, 60)),
+      satin(fade(SKIN, 1.2, '#c0f050', 1.9), sculpt(FACE.surface, 1800, 60)),
       paired(
         matte(SPOTS, spots),
         matte(
@@ -97,7 +97,7 @@ export function blueprint(accent: string): Blueprint {
     ),
     eyes(FACE, POT),
     brows(FACE, '#1c7858', { slant: -0.008 }),
-    mouth(FACE, { width: 0.21, depth: 0.15, smile: 0.055 }),
+    mouth(FACE, { width: 0.21, depth: 0.15, smile: 0.042 }),
     on(
       bending('head', 1.4, 'hair', 1.8),
       satin(SPOTS, sprout),

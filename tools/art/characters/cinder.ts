@@ -1,14 +1,14 @@
 import { smoothstep } from '@modules/math/scalar'
 import { blend, box, grow, strand } from '../kit/fields'
-import { band, bead, gem, piping } from '../kit/ornaments'
+import { aim, band, bead, gem, piping } from '../kit/ornaments'
 import { mix } from '../kit/paint'
 import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
-import { sweep } from '../kit/shapes'
+import { lathe, sweep } from '../kit/shapes'
 import { decal, oval, stroke } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
 import { CREAM, GOLD } from '../rig/palette'
-import { fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
+import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
 import {
   armBand,
@@ -26,7 +26,7 @@ import { type Face, litFace } from './shared/face'
 import { onFront } from './shared/head'
 
 const ENAMEL = fade('#f05a1c', 0.2, '#ff9430', 1.6)
-const IRON = '#5c4c94'
+const IRON = '#7460b8'
 const EMBER = '#ffe070'
 const FLAME_ROOT: Point = [0, 1.62, 0]
 
@@ -36,18 +36,20 @@ const FACE: Face = { surface: grow(HELM, 0.008), eye: [0.118, 1.395], eyeSize: 0
 function stoveMask(): Parts {
   const door = oval([0, 1.325], [0.245, 0.225], { pinch: 0.62, corners: 24 })
   const moustache = through(
-    [0, 1.275, 0.34],
-    [0.14, 1.235, 0.37],
-    [0.33, 1.22, 0.33],
-    [0.47, 1.31, 0.28],
-    [0.42, 1.42, 0.27]
+    [0, 1.28, 0.34],
+    [0.11, 1.26, 0.37],
+    [0.24, 1.21, 0.36],
+    [0.38, 1.24, 0.32],
+    [0.41, 1.35, 0.31],
+    [0.33, 1.38, 0.32],
+    [0.31, 1.32, 0.33]
   )
   const crown = oval([0, 0.02], [0.235, 0.225], { corners: 8 }).map(([x, z]) =>
     gem([0.055, 0.11, 0.055]).translate(x, 1.69, z)
   )
   return [
-    glossy(ENAMEL, sculpt(HELM, 420)),
-    glossy(fade('#7a2438', 1.1, '#2c1848', 1.45), decal(FACE.surface, door, 0, 4)),
+    glossy(ENAMEL, sculpt(HELM, 540)),
+    matte(fade('#7a2438', 1.1, '#2c1848', 1.45), decal(FACE.surface, door, 0, 4)),
     glossy(
       GOLD,
       piping(
@@ -57,7 +59,7 @@ function stoveMask(): Parts {
       band(0.25, 0.045, 0.275).translate(0, 1.64, 0.02),
       crown
     ),
-    paired(glossy(CREAM, sweep(moustache, [0.028, 0.06, 0.05, 0.03, 0.004], 14, 7))),
+    paired(satin(CREAM, sweep(moustache, [0.025, 0.062, 0.066, 0.045, 0.03, 0.022, 0.008], 24, 8))),
   ]
 }
 
@@ -79,7 +81,7 @@ function flame(accent: string): Parts {
         '#fff090',
         Math.abs(normal.z) ** 3 * smoothstep(2.2, 1.8, y)
       ),
-    sculpt(tongues, 480)
+    sculpt(tongues, 640)
   )
 }
 
@@ -89,11 +91,14 @@ function boiler(accent: string): Parts {
   const bars = [-0.06, 0, 0.06].map((x) =>
     stroke(torso, through([x, 0.67], [x, 0.87]), [0.011], 0.014, 3)
   )
-  const flue = sweep(
-    through([0.12, 0.7, -0.2], [0.3, 0.8, -0.36], [0.46, 1.05, -0.36], [0.5, 1.4, -0.34]),
-    [0.07],
-    7,
-    8
+  const flue = moved(
+    (part) => aim(part, [0.13, 0.66, -0.25], [0.75, 1, -0.25]),
+    satin(
+      IRON,
+      lathe(through([0, 0], [0.09, 0.03], [0.08, 0.5], [0.13, 0.6], [0.12, 0.66], [0, 0.64]), 12)
+    ),
+    glossy(GOLD, band(0.1, 0.025).translate(0, 0.3, 0)),
+    glowing(EMBER, bead([0, 0.66, 0], 0.085))
   )
   return [
     on(
@@ -111,14 +116,7 @@ function boiler(accent: string): Parts {
       )
     ),
     on('hips', glossy(GOLD, sculpt(wrap(torso, 0.02, 0.52, 0.6), 110))),
-    on(
-      'chest',
-      paired(
-        satin(IRON, flue),
-        glossy(GOLD, band(0.08, 0.045, 0.115).translate(0.5, 1.42, -0.34)),
-        glowing(EMBER, bead([0.5, 1.46, -0.34], 0.075))
-      )
-    ),
+    on('chest', paired(flue)),
     arms(IRON, [0.1, 0.1, 0.09, 0.08]),
     on('arm', paired(glossy(GOLD, shoulderPlate(0.18).translate(0.03, 0, 0)))),
     on('fore', paired(glossy(ENAMEL, armBand(0.5, 0.11, 0.06, 0.135)))),
@@ -133,7 +131,7 @@ function boiler(accent: string): Parts {
 export function blueprint(accent: string): Blueprint {
   return character(FACE, FLAME_ROOT, [
     on('head', stoveMask()),
-    litFace(FACE, EMBER, { smile: -0.012, slant: 0.018, lidY: 0.058 }),
+    litFace(FACE, EMBER, { smile: -0.012, slant: 0.012, lidY: 0.058 }),
     on(bending('head', 1.7, 'hair', 2.1), flame(accent)),
     boiler(accent),
   ])

@@ -1,14 +1,14 @@
-import { egg, intersect } from '../kit/fields'
-import { bead, cushion, rounded, star } from '../kit/ornaments'
+import { TAU } from '@modules/math/scalar'
+import { weld } from '../kit/geometry'
+import { bead, cushion, piping, rounded, star } from '../kit/ornaments'
 import { mix } from '../kit/paint'
-import { type Point, through } from '../kit/points'
+import { type Point, through, times } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
-import { sweep } from '../kit/shapes'
-import { decal, oval } from '../kit/stickers'
+import { sheet, sweep } from '../kit/shapes'
 import type { Blueprint } from '../rig/blueprint'
-import { bright, fade, glossy, glowing, on, paired, type Parts, satin } from '../rig/parts'
+import { fade, glossy, glowing, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import { arms, boots, fists, fluff, legs, TORSOS, wrap } from './shared/body'
+import { arms, boots, fists, legs, TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { skirt } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
@@ -22,28 +22,39 @@ const CROWN: Point = [0, 1.56, -0.05]
 const FACE: Face = { ...ROUND_FACE, eye: [0.15, 1.29], eyeSize: 1.12, mouthY: 1.14 }
 
 function jellyBell(): Parts {
-  const dome = intersect(
-    0.04,
-    egg([0, 1.52, -0.03], [0.48, 0.4, 0.45]),
-    (_x, y, z) => 1.5 + z * 0.16 - y
-  )
-  const frill = oval([0, -0.03], [0.46, 0.42], { corners: 18 }).map(([x, z]): Point => [
-    x,
-    1.52 + z * 0.16,
-    z,
-  ])
-  const spots = through([0, 1.78, 0.06], [0.23, 1.71, 0.045], [-0.23, 1.71, 0.045]).map(
-    ([x, y, radius]) => decal(dome, oval([x, y], [radius, radius * 0.8], { corners: 12 }), 0.008)
-  )
+  const bellPoint = (round: number, up: number): Point => {
+    const lobe = Math.cos(round * TAU * 9) * (1 - up)
+    const radius = Math.cos((up * Math.PI) / 2) * (0.47 + 0.025 * lobe)
+    const z = Math.cos(round * TAU) * radius * 0.94 - 0.03
+    return [
+      Math.sin(round * TAU) * radius,
+      1.51 + Math.sin((up * Math.PI) / 2) * 0.42 - 0.03 * lobe + z * 0.16,
+      z,
+    ]
+  }
+  const lining = sheet(18, 1, (round, outwards) => (outwards ? bellPoint(round, 0) : CROWN))
   return [
-    glossy(BELL, sculpt(dome, 420)),
-    satin('#fff0fa', sculpt(fluff(frill, 0.072), 700, 54)),
-    bright('#ffffff', spots),
+    glossy(BELL, weld(sheet(54, 6, bellPoint)), lining),
+    satin(
+      '#fff0fa',
+      piping(
+        times(54, (step) => bellPoint(step / 54, 0)),
+        0.036,
+        72
+      )
+    ),
+    satin(
+      PETAL,
+      cushion(rounded(star([0, 0], 0.13, 5, 0.45), 20), 0.04)
+        .rotateX(-0.6)
+        .rotateY(0.6)
+        .translate(0.235, 1.77, 0.29)
+    ),
   ]
 }
 
 function tendrils(accent: string): Parts {
-  return [1.4, 2.05, 2.75].map((bearing) => {
+  return [1.45, 2.1, 2.8].map((bearing) => {
     const at = (radius: number, y: number): Point => [
       Math.sin(bearing) * radius,
       y,
@@ -57,8 +68,8 @@ function tendrils(accent: string): Parts {
       at(0.62, 1.12)
     )
     return [
-      satin(BELL, sweep(path, [0.06, 0.055, 0.04, 0.02], 10, 6)),
-      glowing(mix(accent, '#ffffff', 0.3), bead(path[4], 0.044)),
+      satin(BELL, sweep(path, [0.06, 0.055, 0.04, 0.02], 12, 6)),
+      glowing(mix(accent, '#ffffff', 0.3), bead(path[4], 0.034)),
     ]
   })
 }

@@ -1,10 +1,10 @@
 import type { BufferGeometry } from 'three'
-import { blend, capsule, egg, grow } from '../kit/fields'
+import { blend, egg, type Field, grow, intersect } from '../kit/fields'
 import { cushion, gem, piping, rod, rounded, star } from '../kit/ornaments'
 import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
-import { lathe } from '../kit/shapes'
-import { decal, oval } from '../kit/stickers'
+import { hoop, lathe } from '../kit/shapes'
+import { decal } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
 import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { WAIST } from '../rig/skeleton'
@@ -13,7 +13,6 @@ import {
   arms,
   boots,
   fists,
-  fluff,
   legBand,
   legs,
   shoulderPlate,
@@ -43,24 +42,23 @@ const FACE: Face = {
 }
 
 /** A pointed hat like a snowy roof, with icicles along its eaves. */
-function roofHat(): Parts {
+function roofHat(accent: string): Parts {
   const roof = lathe(
     through([0.2, 1.52], [0.55, 1.48], [0.57, 1.51], [0.36, 1.62], [0.2, 1.74]),
-    20
+    28
   )
-  const drift = blend(
-    0.06,
-    capsule([0, 1.66, 0], [0, 1.83, 0], 0.2, 0.05),
-    fluff(
-      oval([0, 0], [0.23, 0.23], { corners: 8 }).map(([x, z]) => [x, 1.665, z]),
-      0.085
-    )
-  )
+  const snowline: Field = (x, y, z) => 1.6 + 0.03 * Math.cos(Math.atan2(x, z) * 7) - y
+  const heap: Field = (x, y, z) => (y - 1.9 + Math.hypot(x, z, 0.06) * 0.64) * 0.84
+  const drift = intersect(0.04, heap, snowline)
   const icicles = [1, 1.35, 1.7, 2.2, 2.8].map((bearing, index) => {
     const [x, z] = [Math.sin(bearing) * 0.51, Math.cos(bearing) * 0.51]
-    return rod([x, 1.5, z], [x, index % 2 ? 1.22 : 1.33, z], 0.042, 0.004)
+    return rod([x, 1.5, z], [x, index % 2 ? 1.22 : 1.33, z], 0.045, 0.012)
   })
-  return [glossy(ARMOUR, roof), satin(SNOW, sculpt(drift, 360)), paired(glossy(SNOW, icicles))]
+  return [
+    glossy(ARMOUR, roof),
+    satin(SNOW, sculpt(drift, 700, 56), hoop(0.555, 0.03, 28).translate(0, 1.5, 0)),
+    paired(glossy(fade(accent, 1.25, SNOW, 1.5), icicles)),
+  ]
 }
 
 function visor(): Parts {
@@ -78,8 +76,8 @@ function visor(): Parts {
     24
   )
   return [
-    glossy(ARMOUR, sculpt(HELMET, 460)),
-    glossy(fade('#201c60', 1.15, '#4038a0', 1.5), decal(FACE.surface, glass, 0, 4)),
+    glossy(ARMOUR, sculpt(HELMET, 600)),
+    satin(fade('#201c60', 1.15, '#4038a0', 1.5), decal(FACE.surface, glass, 0, 4)),
     glossy(
       SNOW,
       piping(
@@ -124,7 +122,10 @@ export function blueprint(accent: string): Blueprint {
     on(
       'head',
       visor(),
-      moved((part) => part.translate(0, -1.5, 0).rotateX(-0.14).translate(0, 1.5, 0), roofHat())
+      moved(
+        (part) => part.translate(0, -1.5, 0).rotateX(-0.14).translate(0, 1.5, 0),
+        roofHat(accent)
+      )
     ),
     litFace(FACE, accent, { smile: 0, lidY: 0.018 }),
     on(

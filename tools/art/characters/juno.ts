@@ -1,17 +1,17 @@
-import { ball, blend, egg } from '../kit/fields'
+import { ring } from '../kit/fields'
 import { bead, cushion, rod } from '../kit/ornaments'
-import { type Point, through, times } from '../kit/points'
+import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
-import { lathe } from '../kit/shapes'
+import { hoop, lathe } from '../kit/shapes'
 import { decal, oval } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
 import { CREAM, GOLD } from '../rig/palette'
 import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import { armBand, arms, boots, fists, fluff, legs, TORSOS, wrap } from './shared/body'
+import { armBand, arms, boots, fists, fleece, legs, TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, mouth } from './shared/face'
-import { eyeglass, HAIR_CAP, nose, ROUND_FACE, skull } from './shared/head'
+import { eyeglass, haircut, nose, ROUND_FACE, skull } from './shared/head'
 
 const JACKET = '#ff86b0'
 const SKIN = '#a8643c'
@@ -20,16 +20,13 @@ const HAIR = fade('#d8ccf8', 1.3, '#ffffff', 1.9)
 const BUN_ROOT: Point = [0, 1.68, -0.08]
 
 function hair(accent: string): Parts {
-  const curls = times(9, (curl): Point => {
-    const angle = (curl - 4) * 0.4
-    return [Math.sin(angle) * 0.345, 1.38 + Math.cos(angle) * 0.255, 0.05 + Math.cos(angle) * 0.13]
-  })
-  const bun = blend(0.02, egg([0, 1.83, -0.08], [0.22, 0.14, 0.21]), ball([0, 2, -0.08], 0.125))
+  const curls = haircut(fleece([0, 1.41, -0.04], [0.32, 0.28, 0.3], 44, 0.105))
   return [
-    on('head', satin(HAIR, sculpt(blend(0.02, HAIR_CAP, fluff(curls, 0.098)), 820, 54))),
+    on('head', matte(HAIR, sculpt(curls, 1700, 54))),
     on(
       bending('head', 1.66, 'hair', 1.9),
-      satin(HAIR, sculpt(bun, 260)),
+      matte(HAIR, sculpt(fleece([0, 1.88, -0.08], [0.125, 0.11, 0.125], 14, 0.085), 400)),
+      satin(JACKET, hoop(0.175, 0.036, 16).translate(0, 1.765, -0.08)),
       paired(
         glossy(GOLD, rod([-0.28, 1.76, -0.06], [0.38, 2.04, -0.06], 0.008, 0.016)),
         glowing(accent, bead([0.39, 2.045, -0.06], 0.044))
@@ -54,11 +51,7 @@ function rocket(accent: string): Parts {
 
 function outfit(accent: string): Parts {
   const torso = TORSOS.round
-  const collar = oval([0, 0.01], [0.19, 0.18], { corners: 10 }).map(([x, z]): Point => [
-    x,
-    0.97 - z * 0.25,
-    z,
-  ])
+  const collar = ring([0, 0.975, 0.01], 0.18, 0.068, -0.25)
   const buttons = [0.6, 0.7, 0.8].map((y) =>
     decal(torso, oval([0, y], [0.024, 0.024], { corners: 8 }), 0.022)
   )
@@ -69,7 +62,7 @@ function outfit(accent: string): Parts {
       matte(PLUM, sculpt(wrap(torso, 0, 0, 0.56), 90)),
       matte(CREAM, sculpt(wrap(torso, 0.03, 0.5, 0.56), 130))
     ),
-    on('chest', matte(CREAM, sculpt(fluff(collar, 0.068), 280)), rocket(accent)),
+    on('chest', matte(CREAM, sculpt(collar, 240)), rocket(accent)),
     arms(JACKET, [0.09, 0.095, 0.08, 0.078, 0.06]),
     on('fore', paired(matte(CREAM, armBand(0.515, 0.092, 0.035)))),
     fists(SKIN, 0.92),

@@ -1,4 +1,4 @@
-import { blend, grow, ring } from '../kit/fields'
+import { grow } from '../kit/fields'
 import { band, bead, cushion, gem, star } from '../kit/ornaments'
 import { type Point, through, times } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
@@ -12,7 +12,7 @@ import {
   arms,
   boots,
   fists,
-  fluff,
+  fleece,
   legBand,
   legs,
   shoulderPlate,
@@ -22,22 +22,15 @@ import {
 import { character } from './shared/character'
 import { cape, skirt } from './shared/cloth'
 import { brows, eyes, mouth } from './shared/face'
-import { ears, HAIR_CAP, nose, ROUND_FACE, skull } from './shared/head'
+import { ears, haircut, headband, nose, ROUND_FACE, skull } from './shared/head'
 
 const PLATE = fade('#ffb028', 0.2, '#ffd860', 1.6)
 const TABARD = '#fffaf0'
 const SUNRISE = '#ff6a48'
 const SKIN = '#985834'
-const HAIR = fade('#2c1838', 1.3, '#5c3458', 1.8)
+const HAIR = fade('#442440', 1.3, '#784460', 1.8)
+const CURLS = haircut(fleece([0, 1.42, -0.05], [0.315, 0.3, 0.31], 60, 0.08))
 const CREST_CENTRE: Point = [0, 1.42, -0.1]
-
-function curls(): Parts {
-  const hairline = times(7, (curl): Point => {
-    const angle = (curl - 3) * 0.4
-    return [Math.sin(angle) * 0.3, 1.47 + Math.cos(angle) * 0.17, 0.04 + Math.cos(angle) * 0.13]
-  })
-  return satin(HAIR, sculpt(blend(0.02, HAIR_CAP, fluff(hairline, 0.085)), 620, 54))
-}
 
 /** Seven rays fan out behind his head like the rising sun. */
 function sunCrest(): Parts {
@@ -81,9 +74,9 @@ export function blueprint(accent: string): Blueprint {
       skull(ROUND_FACE, SKIN, '#c05840'),
       nose(ROUND_FACE, '#884828', 0.033),
       ears(SKIN),
-      curls(),
-      glossy(PLATE, sculpt(ring([0, 1.48, -0.035], 0.355, 0.03, 0.16), 220)),
-      glowing(accent, gem([0.05, 0.07, 0.035]).translate(0, 1.545, 0.35))
+      matte(HAIR, sculpt(CURLS, 1350, 56)),
+      glossy(PLATE, headband(0.02, 0.034)),
+      glowing(accent, gem([0.05, 0.07, 0.035]).translate(0, 1.57, 0.335))
     ),
     eyes(ROUND_FACE, '#e09830'),
     brows(ROUND_FACE, '#241028', { thickness: 0.019 }),

@@ -33,24 +33,25 @@ const FACE: Face = {
 }
 
 function mask(): Parts {
-  const wing = rounded(
-    through(
-      [-0.005, 1.3],
-      [0.13, 1.235],
-      [0.235, 1.29],
-      [0.275, 1.44],
-      [0.13, 1.432],
-      [-0.005, 1.385]
-    ),
-    18
+  const edge = through(
+    [-0.005, 1.3],
+    [0.13, 1.235],
+    [0.235, 1.29],
+    [0.262, 1.43],
+    [0.13, 1.432],
+    [-0.005, 1.385]
   )
+  const wing = rounded(edge, 18)
   const lips = rounded(
     through([-0.05, 1.16], [0, 1.128], [0.05, 1.16], [0.02, 1.178], [0, 1.17], [-0.02, 1.178]),
     12
   )
   return [
     skull({ ...FACE, surface: SKULL }, PORCELAIN, '#ffa8c8', 440),
-    paired(glossy(GOLD, decal(FACE.surface, wing, -0.002, 3))),
+    paired(
+      satin('#6c34d0', decal(FACE.surface, wing, -0.002, 3)),
+      bright(GOLD, stroke(FACE.surface, edge, [0.008], 0.002, 20))
+    ),
     glossy(ROSE, decal(FACE.surface, lips, 0.002)),
     nose(FACE, '#ffd8e0', 0.022),
   ]
@@ -63,7 +64,7 @@ function hood(): Parts {
   )
   const cowl = blend(0.14, egg([0, 1.36, -0.01], [0.385, 0.385, 0.37]), peak)
   const { shell, edge } = openFronted(cowl, { y: 1.32, halfSize: [0.295, 0.265] }, 760)
-  return [satin(fade('#8444ec', 1.1, '#bc84ff', 1.75), shell), satin(ROSE, piping(edge, 0.034))]
+  return [satin(fade('#8444ec', 1.1, '#bc84ff', 1.75), shell), satin(ROSE, piping(edge, 0.034, 36))]
 }
 
 /** A crescent moon on its back, cradling the best star of her collection. */
@@ -82,7 +83,7 @@ function crown(accent: string): Parts {
       'head',
       glossy(
         fade('#ffb030', 1.7, '#ffe9a0', 2.15),
-        sweep(moon, [0.004, 0.06, 0.09, 0.1, 0.09, 0.06, 0.004], 22, 8)
+        sweep(moon, [0.004, 0.06, 0.09, 0.1, 0.09, 0.06, 0.004], 30, 8)
       ),
       glossy(GOLD, gem([0.07, 0.1, 0.05]).rotateX(-0.5).translate(0, 1.62, 0.29)),
       glowing(accent, gem([0.04, 0.058, 0.04]).rotateX(-0.5).translate(0, 1.632, 0.315))

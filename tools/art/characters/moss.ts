@@ -23,7 +23,7 @@ import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { nose, skull } from './shared/head'
 
-const ARMOUR = fade('#58a830', 0.2, '#98d048', 1.7)
+const ARMOUR = fade('#88c038', 0.2, '#b0dc50', 1)
 const SKIN = '#ffd890'
 const SHELL = '#b878f0'
 const CAP_ROOT: Point = [0, 1.62, 0]
@@ -51,8 +51,8 @@ function kettleHelmet(): Parts {
   )
   return moved(
     (part) => part.rotateX(-0.2).rotateZ(0.1).translate(0, 1.46, 0.01),
-    glossy(ARMOUR, lathe(profile, 20)),
-    glossy(GOLD, hoop(0.325, 0.026, 20).translate(0, 0.065, 0))
+    glossy(ARMOUR, lathe(profile, 28)),
+    glossy(GOLD, hoop(0.325, 0.026, 28).translate(0, 0.065, 0))
   )
 }
 
@@ -63,20 +63,20 @@ function toadstool(accent: string, foot: Point, lean: number, size: number): Par
     matte(CREAM, rod([0, 0, 0], [0, 0.2, 0], 0.045, 0.032)),
     glowing(
       fade('#78d838', 0.16, accent, 0.26),
-      lathe(through([0, 0.19], [0.16, 0.17], [0.14, 0.25], [0.07, 0.31], [0, 0.32]), 12)
+      lathe(through([0, 0.19], [0.16, 0.17], [0.14, 0.25], [0.07, 0.31], [0, 0.32]), 16)
     )
   )
 }
 
 function snailShell(): Parts {
-  const [y, z] = [0.92, -0.56]
+  const [y, z] = [0.9, -0.53]
   const whorl = times(20, (step): Point => {
     const radius = 0.4 * (1 - step / 21)
     const bulge = 0.3 * Math.sqrt(1 - (radius / 0.44) ** 2)
     return [
       bulge,
-      y - Math.cos(step * 0.7) * radius * 1.09,
-      z - Math.sin(step * 0.7) * radius * 0.92,
+      y - Math.cos(step * 0.7) * radius * 1.07,
+      z - Math.sin(step * 0.7) * radius * 0.9,
     ]
   })
   return [

@@ -1,5 +1,5 @@
 import { capsule, egg, strand, symmetric } from '../kit/fields'
-import { cushion, gem, rod, rounded } from '../kit/ornaments'
+import { bead, cushion, gem, rod, rounded } from '../kit/ornaments'
 import { type Point, through, times } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
 import { hoop } from '../kit/shapes'
@@ -13,7 +13,8 @@ import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { nose, openFronted, ROUND_FACE, skull } from './shared/head'
 
-const PARKA = fade('#f0387c', 0.3, '#ff5c8c', 1.7)
+const PARKA = fade('#18b870', 0.3, '#48dc90', 1.7)
+const BERRY = '#ff5880'
 const FUR = '#fff8f0'
 const HAIR = '#34306c'
 const EAR_ROOT: Point = [0, 1.66, -0.04]
@@ -24,36 +25,36 @@ function hood(): Parts {
   const { shell, edge } = openFronted(
     egg([0, 1.35, -0.01], [0.41, 0.4, 0.4]),
     { y: 1.32, halfSize: [0.33, 0.28] },
-    380
+    480
   )
   const fringe = symmetric(
     strand(through([0.01, 1.56, 0.25], [0.16, 1.52, 0.24], [0.28, 1.38, 0.19]), [0.05, 0.06, 0.03])
   )
   return [
     matte(PARKA, shell),
-    matte(
-      FUR,
-      sculpt(
-        fluff(
-          edge.filter((_, index) => index % 3 > 0),
-          0.072
-        ),
-        620
-      )
-    ),
-    satin(HAIR, sculpt(fringe, 160)),
+    matte(FUR, sculpt(fluff(edge, 0.062), 1100, 60)),
+    matte(HAIR, sculpt(fringe, 160)),
+    matte(FUR, bead([0, 1.3, -0.44], 0.09)),
   ]
 }
 
 function hareEar(): Parts {
   const outline = rounded(
-    through([0, 0], [0.085, 0.2], [0.09, 0.42], [0, 0.62], [-0.09, 0.42], [-0.085, 0.2]),
-    14
+    through(
+      [0, 0],
+      [0.085, 0.2],
+      [0.09, 0.42],
+      [0.035, 0.6],
+      [-0.035, 0.6],
+      [-0.09, 0.42],
+      [-0.085, 0.2]
+    ),
+    21
   )
   return moved(
     (part) => part.rotateZ(-0.24).translate(0.13, 1.62, -0.04),
     matte(PARKA, cushion(outline, 0.05)),
-    matte(FUR, cushion(outline, 0.04).scale(0.58, 0.68, 1).translate(0, 0.12, 0.025))
+    matte('#ffc8d4', cushion(outline, 0.04).scale(0.58, 0.68, 1).translate(0, 0.12, 0.025))
   )
 }
 
@@ -83,8 +84,8 @@ function parka(accent: string): Parts {
   )
   return [
     on(WAIST, matte(PARKA, sculpt(coat, 220))),
-    on('hips', matte(HAIR, sculpt(wrap(coat, 0.014, 0.58, 0.635), 100))),
-    on(HEM, matte(FUR, sculpt(fluff(hem, 0.06), 380))),
+    on('hips', matte(BERRY, sculpt(wrap(coat, 0.022, 0.58, 0.635), 100))),
+    on(HEM, matte(FUR, sculpt(fluff(hem, 0.064), 520))),
     on(
       'chest',
       satin(HAIR, sculpt(braid, 170)),
@@ -93,10 +94,10 @@ function parka(accent: string): Parts {
     ),
     arms(PARKA, [0.085, 0.088, 0.076, 0.078, 0.06]),
     on('fore', paired(matte(FUR, armBand(0.51, 0.1, 0.04)))),
-    fists('#48c8e8'),
+    fists(BERRY),
     legs(HAIR, [0.09, 0.09, 0.08, 0.07]),
     on('shin', paired(matte(FUR, legBand(0.245, 0.108, 0.04, 0.112)))),
-    boots('#48c8e8', FUR),
+    boots(BERRY, FUR),
   ]
 }
 

@@ -1,4 +1,4 @@
-import { blend, box, ring, strand } from '../kit/fields'
+import { blend, box, strand, symmetric } from '../kit/fields'
 import { cushion, rounded, star } from '../kit/ornaments'
 import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
@@ -21,12 +21,12 @@ import { bending, WAIST } from '../rig/skeleton'
 import { armBand, arms, boots, fists, legBand, legs, TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, mouth } from './shared/face'
-import { ears, HAIR_CAP, lens, nose, ROUND_FACE, skull } from './shared/head'
+import { ears, HAIR_CAP, headband, lens, nose, ROUND_FACE, skull } from './shared/head'
 import { scarf } from './shared/scarf'
 
 const SUIT = '#2fa0ff'
 const SKIN = '#ffcfa6'
-const HAIR = fade('#e08420', 1.3, '#ffe070', 1.95)
+const HAIR = fade('#c04818', 1.25, '#ff9838', 1.95)
 const QUIFF_ROOT: Point = [0, 1.65, 0.05]
 
 function hair(accent: string): Parts {
@@ -47,7 +47,10 @@ function hair(accent: string): Parts {
       [0.13, 0.11, 0.012]
     )
   )
-  const strap = ring([0, 1.5, -0.035], 0.345, 0.036, 0.22)
+
+  const nape = symmetric(
+    strand(through([0.1, 1.34, -0.3], [0.14, 1.2, -0.36], [0.22, 1.15, -0.46]), [0.1, 0.07, 0.012])
+  )
   const goggle = moved(
     (part) => part.rotateX(-0.45).rotateY(0.3).translate(0.115, 1.595, 0.305),
     lens(0.1, CREAM, accent)
@@ -55,11 +58,11 @@ function hair(accent: string): Parts {
   return [
     on(
       'head',
-      satin(HAIR, sculpt(HAIR_CAP, 380)),
-      matte('#f04a48', sculpt(strap, 180)),
+      satin(HAIR, sculpt(blend(0.03, HAIR_CAP, nape), 620)),
+      matte(SUIT, headband(0.01, 0.04)),
       paired(goggle)
     ),
-    on(bending('head', 1.68, 'hair', 2.05), satin(HAIR, sculpt(quiff, 640, 54))),
+    on(bending('head', 1.68, 'hair', 2.05), satin(HAIR, sculpt(quiff, 800, 54))),
   ]
 }
 

@@ -30,7 +30,13 @@ function head(): Parts {
   const screen = oval([0, 1.33], [0.36, 0.195], { pinch: 0.4, corners: 24 })
   const nut = lathe(through([0.13, 0], [0.13, 0.07], [0.06, 0.08], [0.05, 0.15], [0, 0.15]), 6)
   return [
-    glossy(PAINTWORK, sculpt(CABINET, 420)),
+    glossy(PAINTWORK, sculpt(CABINET, 640)),
+    satin(
+      NAVY,
+      [1.25, 1.33, 1.41].map((y) =>
+        sculpt(capsule([-0.2, y, -0.255], [0.2, y, -0.255], 0.024), 40, 36)
+      )
+    ),
     satin(fade('#182858', 1.15, '#2c4c88', 1.55), decal(FACE.surface, screen, 0, 3)),
     glossy(
       CREAM,
@@ -58,7 +64,7 @@ function brightIdea(accent: string): Parts {
   ])
   const bulb = lathe(
     through([0.05, 0], [0.07, 0.06], [0.125, 0.13], [0.13, 0.2], [0.085, 0.27], [0, 0.3]),
-    12
+    16
   )
   return [
     glossy(STEEL, sweep(coil, [0.015], 24, 4), band(0.065, 0.04).translate(x, 1.81, 0)),

@@ -37,6 +37,12 @@ function hair(accent: string): Parts {
     ),
     symmetric(
       strand(
+        through([0.2, 1.22, -0.24], [0.17, 1.45, -0.32], [0.04, 1.68, -0.2]),
+        [0.03, 0.075, 0.05]
+      )
+    ),
+    symmetric(
+      strand(
         through([0.32, 1.48, 0.08], [0.335, 1.36, 0.11], [0.32, 1.24, 0.135]),
         [0.055, 0.042, 0.012]
       )
@@ -68,7 +74,7 @@ function hair(accent: string): Parts {
       satin(HAIR, sculpt(fringe, 900, 60)),
       glossy(accent, aim(hoop(0.085, 0.036, 12), HAIR_TIE, [0.2, 0.9, -0.4]))
     ),
-    on('hair', satin(HAIR, sculpt(ponytail, 600, 56))),
+    on('hair', satin(HAIR, sculpt(ponytail, 540, 56))),
   ]
 }
 

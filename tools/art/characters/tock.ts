@@ -1,27 +1,27 @@
 import { box, egg, grow, intersect } from '../kit/fields'
-import { aim, bead, piping, rod, star } from '../kit/ornaments'
+import { aim, bead, cushion, piping, rod, star } from '../kit/ornaments'
 import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
 import { hoop, lathe } from '../kit/shapes'
 import { decal, oval, stroke } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
 import { GOLD, NAVY, STEEL } from '../rig/palette'
-import { fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
+import { bright, fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
 import { armBand, arms, boots, fists, legs } from './shared/body'
 import { character } from './shared/character'
 import { bowTie } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { eyeglass, nose, onFront } from './shared/head'
 
-const COPPER = fade('#e87838', 0.3, '#ffa458', 1.6)
-const ENAMEL = '#18b0b8'
+const ENAMEL = fade('#7890ff', 0.5, '#90acff', 1.6)
+const CHERRY = '#f84858'
 const DIAL_Y = 1.37
 const BELL_PIVOT: Point = [0, 1.6, 0]
 
 const CASE = intersect(
   0.09,
   (x, y) => Math.hypot(x, y - DIAL_Y) - 0.39,
-  egg([0, DIAL_Y, 0], [0.8, 0.8, 0.22])
+  egg([0, DIAL_Y, 0], [0.52, 0.52, 0.29])
 )
 const FACE: Face = { surface: grow(CASE, 0.008), eye: [0.122, 1.4], eyeSize: 0.95, mouthY: 1.225 }
 
@@ -32,18 +32,21 @@ function clockFace(): Parts {
     stroke(FACE.surface, [inner, outer[hour]], [hour % 3 ? 0.007 : 0.014], 0.004, 1)
   )
   return [
-    glossy(COPPER, sculpt(CASE, 460)),
-    matte('#fff6e0', decal(FACE.surface, dial, -0.002, 3)),
+    glossy(ENAMEL, sculpt(CASE, 640)),
+    bright('#ffeccc', decal(FACE.surface, dial, -0.001, 5)),
+    glossy(GOLD, cushion(star([0, DIAL_Y], 0.22, 10, 0.75), 0.05).translate(0, 0, -0.225)),
+    glossy(CHERRY, bead([0, DIAL_Y, -0.26], 0.058)),
     glossy(
       GOLD,
       piping(
         dial.map((point) => onFront(CASE, point)),
-        0.032
+        0.032,
+        40
       ),
       eyeglass(FACE, 0.103)
     ),
-    matte(ENAMEL, hours),
-    nose(FACE, ENAMEL, 0.028),
+    matte(CHERRY, hours),
+    nose(FACE, CHERRY, 0.028),
   ]
 }
 
@@ -54,12 +57,13 @@ function alarm(accent: string): Parts {
       [0.02, 0],
       [0.19, 0],
       [0.19, 0.03],
-      [0.15, 0.12],
-      [0.05, 0.17],
-      [0.035, 0.22],
-      [0, 0.23]
+      [0.17, 0.09],
+      [0.12, 0.145],
+      [0.03, 0.175],
+      [0.04, 0.21],
+      [0, 0.235]
     ),
-    14
+    18
   )
   return [
     paired(glossy(GOLD, aim(bell, [0.265, 1.72, 0], [0.6, 0.8, 0]))),
@@ -73,7 +77,7 @@ function clockwork(accent: string): Parts {
   return [
     on(
       'chest',
-      glossy(COPPER, sculpt(barrel, 260)),
+      glossy(ENAMEL, sculpt(barrel, 260)),
       matte(NAVY, decal(barrel, oval([0, 0.72], [0.115, 0.115]), 0.006, 2)),
       glowing(accent, decal(barrel, star([0, 0.72], 0.095, 8, 0.68), 0.012)),
       glossy(
@@ -81,7 +85,7 @@ function clockwork(accent: string): Parts {
         aim(hoop(0.118, 0.017, 16), [0, 0.72, 0.16], [0, 0, 1]),
         rod([0, 0.76, -0.14], [0, 0.76, -0.4], 0.032)
       ),
-      satin(ENAMEL, bowTie(0.17)),
+      satin(CHERRY, bowTie(0.17)),
       glossy(
         GOLD,
         [1, -1].map((side) =>
@@ -90,12 +94,12 @@ function clockwork(accent: string): Parts {
       )
     ),
     arms(STEEL, [0.04]),
-    on('arm', paired(glossy(ENAMEL, bead([0.22, 0.89, 0], 0.075)))),
-    on('fore', paired(glossy(COPPER, armBand(0.5, 0.06, 0.05, 0.085)))),
+    on('arm', paired(glossy(CHERRY, bead([0.22, 0.89, 0], 0.075)))),
+    on('fore', paired(glossy(GOLD, armBand(0.5, 0.06, 0.05, 0.085)))),
     fists('#fff6e0', 0.92),
     legs(STEEL, [0.042]),
-    on('shin', paired(glossy(ENAMEL, bead([0.115, 0.31, 0], 0.068)))),
-    boots(COPPER, NAVY),
+    on('shin', paired(glossy(CHERRY, bead([0.115, 0.31, 0], 0.068)))),
+    boots(GOLD, CHERRY),
   ]
 }
 

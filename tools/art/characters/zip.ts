@@ -33,8 +33,11 @@ function helmet(accent: string): Parts {
     egg([0, 1.38, 0], [0.4, 0.36, 0.375]),
     box([0, 1.16, 0.02], [0.35, 0.16, 0.32], 0.15)
   )
-  const { shell, edge } = openFronted(dome, { y: 1.295, halfSize: [0.28, 0.205], pinch: 0.7 })
+  const { shell, edge } = openFronted(dome, { y: 1.295, halfSize: [0.28, 0.205], pinch: 0.7 }, 760)
   const raisedVisor = intersect(0.02, wrap(dome, 0.035, 1.53, 1.64), (_x, _y, z) => 0.06 - z)
+  const stripe = intersect(0.015, wrap(dome, 0.022, 1.08, 2), (x, _y, z) =>
+    Math.max(Math.abs(x) - 0.06, z - 0.15)
+  )
   const horn = blend(
     0.04,
     strand(through([0, 1.66, 0.1], [0, 1.84, 0.19], [0, 1.98, 0.13]), [0.085, 0.05, 0.04]),
@@ -46,8 +49,9 @@ function helmet(accent: string): Parts {
     on(
       'head',
       glossy(ARMOUR, shell),
-      glossy(CREAM, piping(edge, 0.028)),
-      bright(accent, sculpt(raisedVisor, 130)),
+      glossy(CREAM, piping(edge, 0.028, 36)),
+      glossy(fade('#2888d8', 1.52, accent, 1.62), sculpt(raisedVisor, 160)),
+      glossy(CREAM, sculpt(stripe, 200)),
       paired(
         glossy(NAVY, aim(band(0.125, 0.045, 0.105), [0.41, 1.3, 0], [1, 0, 0])),
         bright(GOLD, bead([0.45, 1.3, 0], 0.07, [0.45, 1, 1]))

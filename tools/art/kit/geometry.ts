@@ -1,4 +1,4 @@
-import { BufferGeometry, Float32BufferAttribute, Vector3 } from 'three'
+import { Box3, BufferGeometry, Float32BufferAttribute, Vector3 } from 'three'
 import { mergeGeometries, mergeVertices } from 'three/addons/utils/BufferGeometryUtils.js'
 
 export function buildGeometry(
@@ -60,4 +60,8 @@ export function forEachVertex(
       index
     )
   }
+}
+
+export function boundsOf(geometry: BufferGeometry): Box3 {
+  return new Box3().setFromArray(geometry.attributes.position.array)
 }

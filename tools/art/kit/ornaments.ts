@@ -1,8 +1,15 @@
-import { type BufferGeometry, OctahedronGeometry, Quaternion, TubeGeometry, Vector3 } from 'three'
+import {
+  type BufferGeometry,
+  OctahedronGeometry,
+  Quaternion,
+  SphereGeometry,
+  TubeGeometry,
+  Vector3,
+} from 'three'
 import { lerp, TAU } from '@modules/math/scalar'
 import { weld } from './geometry'
 import { centreOf, type FlatPoint, type Point, spline, through, times, vector } from './points'
-import { lathe, orb, sheet, sweep } from './shapes'
+import { lathe, sheet, sweep } from './shapes'
 
 /** Moves a shape to `position`, with what was its +Y along `direction`. */
 export function aim(shape: BufferGeometry, position: Point, direction: Point): BufferGeometry {
@@ -15,10 +22,8 @@ export function aim(shape: BufferGeometry, position: Point, direction: Point): B
 
 /** A small ball, with as many sides as its size deserves. */
 export function bead(centre: Point, radius: number, stretch: Point = [1, 1, 1]): BufferGeometry {
-  const sides = radius < 0.045 ? 8 : radius < 0.16 ? 10 : 14
-  return orb(radius, sides)
-    .scale(...stretch)
-    .translate(...centre)
+  const sides = radius < 0.035 ? 8 : radius < 0.06 ? 10 : 12
+  return new SphereGeometry(radius, sides, sides - 4).scale(...stretch).translate(...centre)
 }
 
 export function rod(from: Point, to: Point, radius: number, toRadius = radius): BufferGeometry {

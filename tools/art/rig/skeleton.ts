@@ -1,6 +1,7 @@
-import { Box3, type BufferGeometry, Uint8BufferAttribute, Vector3 } from 'three'
+import { type BufferGeometry, Uint8BufferAttribute, Vector3 } from 'three'
+import { BODY_PIVOTS } from '@config/skeleton'
 import { smoothstep } from '@modules/math/scalar'
-import { forEachVertex } from '../kit/geometry'
+import { boundsOf, forEachVertex } from '../kit/geometry'
 import type { Joint } from '../kit/glb'
 import type { Point } from '../kit/points'
 
@@ -12,20 +13,6 @@ type Side = 'L' | 'R' | ''
 
 /** The pivots that each character chooses. Sided ones are given for the left, at +X. */
 export type HeadPivots = Record<'mouth' | 'eye' | 'brow' | 'hair', Point>
-
-const BODY_PIVOTS: Record<Exclude<Bone, keyof HeadPivots>, Point> = {
-  root: [0, 0, 0],
-  hips: [0, 0.54, 0],
-  chest: [0, 0.7, 0],
-  head: [0, 1, 0],
-  cape: [0, 0.97, -0.15],
-  arm: [0.21, 0.89, 0],
-  fore: [0.39, 0.89, 0],
-  hand: [0.55, 0.89, 0],
-  leg: [0.11, 0.52, 0],
-  shin: [0.11, 0.3, 0],
-  foot: [0.11, 0.11, 0],
-}
 
 const PARENTS: Record<Bone, Bone | null> = {
   root: null,
@@ -104,9 +91,7 @@ export function skeleton(headPivots: HeadPivots): Joint[] {
 export function bind(geometry: BufferGeometry, binding: Binding): BufferGeometry {
   const { from, to, share }: Bend =
     typeof binding === 'string' ? { from: binding, to: binding, share: () => 0 } : binding
-  const centre = new Box3()
-    .setFromArray(geometry.attributes.position.array)
-    .getCenter(new Vector3())
+  const centre = boundsOf(geometry).getCenter(new Vector3())
   const joints: number[] = []
   const weights: number[] = []
   forEachVertex(geometry, (position) => {

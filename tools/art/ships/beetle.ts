@@ -25,7 +25,7 @@ function wingCase(): Parts {
   )
   return moved(
     (part) => part.rotateZ(0.16).rotateY(-0.14).translate(0.1, 0, 0),
-    glossy(SHELL, sculpt(dome, 240)),
+    glossy(SHELL, sculpt(dome, 340)),
     glossy(GOLD, stars)
   )
 }
@@ -46,7 +46,7 @@ function limbs(): Parts {
       fade(ROSE, 0.7, '#ffd0e8', 1.5, 'x'),
       level(cushion(wing, 0.035)).rotateZ(0.12).translate(0, -0.06, 0)
     ),
-    glossy(GOLD, sweep(pincer, [0.08, 0.1, 0.08, 0.04], 8, 6)),
+    glossy(GOLD, sweep(pincer, [0.08, 0.1, 0.08, 0.04], 12, 6)),
   ]
 }
 
@@ -73,7 +73,11 @@ export function blueprint(accent: string): Blueprint {
       glossy(ROSE, sculpt(body, 400)),
       glossy(GOLD, sculpt(horn, 200)),
       cockpit([0, 0.28, 0.56], [0.22, 0.24, 0.25], GOLD),
-      paired(wingCase(), limbs(), headlampEye([0.28, 0.11, 0.94], [0.65, 0.35, 0.7], 0.13)),
+      paired(
+        wingCase(),
+        limbs(),
+        headlampEye([0.28, 0.11, 0.94], [0.65, 0.35, 0.7], 0.13, '#8444ec')
+      ),
     ]
   )
 }

@@ -1,12 +1,11 @@
-import { smoothstep } from '@modules/math/scalar'
 import { blend, egg, type Field, strand, symmetric } from '../kit/fields'
 import { aim, cushion, star } from '../kit/ornaments'
 import { mix } from '../kit/paint'
-import { through } from '../kit/points'
+import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
 import { orb, sweep } from '../kit/shapes'
 import type { Blueprint } from '../rig/blueprint'
-import { CREAM, GOLD } from '../rig/palette'
+import { GOLD } from '../rig/palette'
 import { glossy, glowing, paired } from '../rig/parts'
 import { cockpit, headlampEye, ship } from './shared/ship'
 
@@ -35,6 +34,13 @@ export function blueprint(accent: string): Blueprint {
     7,
     8
   )
+  const leadingEdge = through(
+    [0.36, 0.84],
+    [0.72, 0.62],
+    [1.08, 0.38],
+    [1.42, -0.09],
+    [1.57, -0.6]
+  ).map(([x, z]): Point => [x, wingHeight(x), z])
   const tail = sweep(
     through([0, 0.04, -0.5], [0, 0.08, -1.05], [0, 0.42, -1.45]),
     [0.12, 0.05, 0.025],
@@ -53,15 +59,15 @@ export function blueprint(accent: string): Blueprint {
       gun: [0.29, -0.04, 1.42],
     },
     [
-      glossy(
-        ({ x }, normal) =>
-          mix(mix(MAGENTA, '#9c68ff', Math.abs(x) - 0.4), CREAM, smoothstep(-0.1, -0.5, normal.y)),
-        sculpt(HULL, 900, 64)
-      ),
+      glossy(({ x }) => mix(MAGENTA, '#9c68ff', Math.abs(x) - 0.4), sculpt(HULL, 900, 64)),
       glossy(MAGENTA, tail),
       glowing(accent, cushion(star([0, 0.52], 0.2), 0.06, 2).translate(0, 0, -1.48), paired(spots)),
       cockpit([0, 0.23, 0.15], [0.24, 0.24, 0.36], GOLD),
-      paired(glossy(MINT, horn), headlampEye([0.21, 0.17, 0.78], [0.3, 0.75, 0.6], 0.125)),
+      paired(
+        glossy(MINT, horn),
+        glossy(GOLD, sweep(leadingEdge, [0.06, 0.055, 0.04, 0.02], 12, 6)),
+        headlampEye([0.21, 0.17, 0.78], [0.3, 0.75, 0.6], 0.125, '#7c48e0')
+      ),
     ]
   )
 }

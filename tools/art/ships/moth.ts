@@ -25,13 +25,13 @@ function wing(
     level,
     glossy(colour, cushion(rounded(outline, 22), 0.045)),
     glossy(PLUM, disc(spotRadius, 0.095)),
-    glowing(mix(accent, '#fff090', 0.6), disc(spotRadius * 0.5, 0.15))
+    glowing(mix(accent, '#fff090', 0.6), disc(spotRadius * 0.55, 0.125))
   )
 }
 
 function feeler(): Parts {
-  const plume = rounded(through([0, 0], [0.1, 0.3], [0, 0.62], [-0.1, 0.3]), 8)
-  return glossy(GOLD, aim(cushion(plume, 0.025), [0.1, 0.2, 0.9], [0.55, 0.7, 0.55]))
+  const plume = rounded(through([0, 0], [0.12, 0.45], [0, 0.75], [-0.12, 0.45]), 10)
+  return glossy(GOLD, aim(cushion(plume, 0.025), [0.1, 0.2, 0.9], [0.45, 0.9, 0.25]))
 }
 
 /** The baron's fighter: a furry moth, drawn to anything that burns. */
@@ -66,7 +66,7 @@ export function blueprint(accent: string): Blueprint {
     },
     [
       satin(PLUM, sculpt(body, 360)),
-      matte(CREAM, sculpt(ruff, 420)),
+      matte(CREAM, sculpt(ruff, 560)),
       cockpit([0, 0.26, 0.02], [0.21, 0.25, 0.33], GOLD),
       paired(
         moved(
@@ -78,7 +78,7 @@ export function blueprint(accent: string): Blueprint {
           wing(hindwing, fade('#ffb040', -1.3, '#f04820', -0.3, 'z'), [0.72, -0.62], 0.17, accent)
         ),
         feeler(),
-        headlampEye([0.17, 0.07, 1.03], [0.6, 0.25, 0.75], 0.125)
+        headlampEye([0.17, 0.07, 1.03], [0.6, 0.25, 0.75], 0.125, '#f04820')
       ),
     ]
   )

@@ -54,7 +54,7 @@ export function blueprint(accent: string): Blueprint {
       glossy(CREAM, sculpt(HULL, 600)),
       glossy(ORANGE, sculpt(beak, 120)),
       cockpit([0, 0.29, 0.14], [0.28, 0.28, 0.44], TEAL),
-      paired(wing(), headlampEye([0.21, 0.09, 0.76], [0.7, 0.6, 0.45], 0.105)),
+      paired(wing(), headlampEye([0.21, 0.09, 0.76], [0.7, 0.6, 0.45], 0.115, TEAL)),
     ]
   )
 }

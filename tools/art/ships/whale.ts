@@ -1,12 +1,12 @@
 import { blend, box, grow, intersect, strand } from '../kit/fields'
-import { cushion, rounded } from '../kit/ornaments'
+import { aim, cushion, rounded } from '../kit/ornaments'
 import { through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
-import { sweep } from '../kit/shapes'
+import { lathe, sweep } from '../kit/shapes'
 import { stroke } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
-import { CREAM, NAVY } from '../rig/palette'
-import { fade, glossy, glowing, matte, paired, type Parts } from '../rig/parts'
+import { CREAM, GOLD, NAVY } from '../rig/palette'
+import { fade, glossy, glowing, matte, moved, paired, type Parts } from '../rig/parts'
 import { cockpit, headlampEye, level, ship } from './shared/ship'
 
 const BLUE = fade('#2888f0', -0.2, '#68c8ff', 0.6)
@@ -48,15 +48,22 @@ function spout(accent: string): Parts {
 export function blueprint(accent: string): Blueprint {
   const belly = intersect(
     0.02,
-    grow(HULL, 0.025),
+    grow(HULL, 0.032),
     (x, y, z) => y + 0.17 - x * x * 0.25 + Math.max(0, 0.4 - z) * 0.12
   )
   const smile = stroke(
-    grow(HULL, 0.025),
+    grow(HULL, 0.032),
     through([-0.42, -0.09], [-0.24, -0.165], [0, -0.18], [0.24, -0.165], [0.42, -0.09]),
     [0.01, 0.03, 0.01],
     0.012,
     14
+  )
+  const portholes = [0.72, 0.48, 0.24].map((z) =>
+    moved(
+      (part) => aim(part, [0.572, 0.17, z], [1, 0.3, 0]),
+      glossy(GOLD, lathe(through([0.095, -0.03], [0.085, 0.035], [0.06, 0.02]), 10)),
+      glowing(accent, lathe(through([0.065, 0.02], [0, 0.04]), 10))
+    )
   )
   return ship(
     accent,
@@ -70,7 +77,12 @@ export function blueprint(accent: string): Blueprint {
       glossy(CREAM, sculpt(belly, 420)),
       matte(NAVY, smile),
       cockpit([0, 0.46, 0.5], [0.27, 0.26, 0.34], CORAL),
-      paired(fins(), spout(accent), headlampEye([0.39, 0.11, 1.14], [0.6, 0.2, 0.78], 0.135)),
+      paired(
+        fins(),
+        spout(accent),
+        portholes,
+        headlampEye([0.39, 0.11, 1.15], [0.6, 0.2, 0.78], 0.135)
+      ),
     ]
   )
 }

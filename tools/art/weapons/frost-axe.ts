@@ -12,15 +12,17 @@ const HEAD_Y = 0.74
 export function blueprint(accent: string): Blueprint {
   const fan = rounded(
     through(
-      [0.03, -0.05],
-      [0.15, -0.1],
-      [0.25, -0.24],
-      [0.36, 0],
-      [0.25, 0.24],
-      [0.15, 0.1],
-      [0.03, 0.05]
+      [0.03, -0.06],
+      [0.14, -0.11],
+      [0.2, -0.27],
+      [0.34, -0.17],
+      [0.39, 0],
+      [0.34, 0.17],
+      [0.2, 0.27],
+      [0.14, 0.11],
+      [0.03, 0.06]
     ),
-    21
+    27
   )
   return {
     body: [
@@ -30,7 +32,7 @@ export function blueprint(accent: string): Blueprint {
       glowing(accent, gem([0.055, 0.12, 0.055]).translate(0, 0.98, 0)),
       paired(whiteHot(accent, cushion(fan, 0.04).translate(0, HEAD_Y, 0))),
     ],
-    glow: paired(halo(accent, orb(1, 14).scale(0.32, 0.42, 0.2).translate(0.21, HEAD_Y, 0))),
+    glow: paired(halo(accent, orb(1, 16).scale(0.29, 0.4, 0.18).translate(0.23, HEAD_Y, 0))),
     extras: { tip: [0, 1.1, 0] },
   }
 }

@@ -1,14 +1,23 @@
 import type { BufferGeometry } from 'three'
+import { BODY_PIVOTS } from '@config/skeleton'
 import { ball, blend, box, capsule, egg, type Field, grow, intersect, slab } from '../../kit/fields'
 import { aim, band } from '../../kit/ornaments'
 import type { Paint } from '../../kit/paint'
-import { type Point, through } from '../../kit/points'
+import {
+  type FlatPoint,
+  GOLDEN_ANGLE,
+  type Point,
+  through,
+  times,
+  valueAlong,
+  vector,
+} from '../../kit/points'
 import { sculpt } from '../../kit/sculpt'
-import { sweep } from '../../kit/shapes'
+import { lathe, sweep } from '../../kit/shapes'
 import { matte, on, paired, type Parts, satin } from '../../rig/parts'
 import { ANKLE, ELBOW, KNEE } from '../../rig/skeleton'
 
-const ARM_Y = 0.89
+const [, ARM_Y] = BODY_PIVOTS.arm
 const LEG_X = 0.12
 
 export const TORSOS = {
@@ -54,10 +63,12 @@ export function wrap(body: Field, margin: number, bottom: number, top: number): 
 
 /** Radii run from the shoulder to the wrist. */
 export function arms(colour: Paint, radii: number[]): Parts {
-  return on(
-    ELBOW,
-    paired(matte(colour, sweep(through([0.12, ARM_Y, 0], [0.57, ARM_Y, 0]), radii, 7, 10)))
-  )
+  // The shoulder is a ball round the pivot, so no edge shows however the arm turns.
+  const [radius] = radii
+  const shoulder = through([0, -radius], [radius * 0.72, -radius * 0.72])
+  const sleeve = times(7, (step): FlatPoint => [valueAlong(radii, step / 6), step * 0.06])
+  const arm = aim(lathe([...shoulder, ...sleeve], 10), BODY_PIVOTS.arm, [1, 0, 0])
+  return on(ELBOW, paired(matte(colour, arm)))
 }
 
 /** Radii run from the hip to the top of the boot. */
@@ -106,5 +117,19 @@ export function shoulderPlate(radius: number): BufferGeometry {
 
 /** Overlapping balls: wool, fur or a cloud of hair. */
 export function fluff(centres: Point[], radius: number): Field {
-  return blend(radius * 0.15, ...centres.map((centre) => ball(centre, radius)))
+  return blend(radius * 0.25, ...centres.map((centre) => ball(centre, radius)))
+}
+
+/** Tufts spread evenly over an egg. */
+export function fleece(centre: Point, halfSize: Point, tufts: number, tuftRadius: number): Field {
+  const centres = times(tufts, (tuft): Point => {
+    const height = 1 - (2 * tuft + 1) / tufts
+    const direction = vector([0, 0]).setFromSphericalCoords(
+      1,
+      Math.acos(height),
+      tuft * GOLDEN_ANGLE
+    )
+    return direction.multiply(vector(halfSize)).add(vector(centre)).toArray()
+  })
+  return blend(0.02, egg(centre, halfSize), fluff(centres, tuftRadius))
 }

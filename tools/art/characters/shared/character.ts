@@ -1,5 +1,4 @@
-import { Box3 } from 'three'
-import { merge } from '../../kit/geometry'
+import { boundsOf, merge } from '../../kit/geometry'
 import type { Point } from '../../kit/points'
 import type { Blueprint } from '../../rig/blueprint'
 import { listParts, type Parts } from '../../rig/parts'
@@ -10,7 +9,7 @@ import { onFront } from './head'
 /** Puts bound parts on the shared skeleton, with this face's pivots. */
 export function character(face: Face, hairPivot: Point, body: Parts): Blueprint {
   const { surface, eye, mouthY } = face
-  const bounds = new Box3().setFromArray(merge(listParts(body)).attributes.position.array)
+  const bounds = boundsOf(merge(listParts(body)))
   return {
     body,
     joints: skeleton({

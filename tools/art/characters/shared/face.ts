@@ -155,9 +155,14 @@ export function litFace(
     x,
     Math.min(y, lidY),
   ])
-  const pupil = oval([-0.006, Math.min(0, lidY - 0.036)], [0.027, 0.036], { corners: 12 })
+  const pupilY = Math.min(0, lidY - 0.044)
+  const pupil = oval([-0.008, pupilY], [0.035, 0.046], { corners: 12 })
+  const sparkle = oval([0.004, pupilY + 0.018], [0.013, 0.014], { corners: 8 })
   const browY = Math.min(0.12, lidY + 0.06)
-  const opening = oval([0, mouthY - 0.018], [0.052, 0.034], { pinch: 0.75 })
+  const opening = oval([0, 0], [0.066, 0.062]).map(([x, y]): FlatPoint => [
+    x,
+    mouthY + Math.min(y, 0) + Math.max(smile, 0.008),
+  ])
   return [
     on(
       'head',
@@ -168,7 +173,8 @@ export function litFace(
       'eye',
       paired(
         glowing(colour, decal(surface, nearEye(face, ...eye), 0.01)),
-        bright('#161a44', decal(surface, nearEye(face, ...pupil), 0.014))
+        bright('#161a44', decal(surface, nearEye(face, ...pupil), 0.014)),
+        glowing('#ffffff', decal(surface, nearEye(face, ...sparkle), 0.018))
       )
     ),
     on(

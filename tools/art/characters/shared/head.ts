@@ -1,11 +1,20 @@
 import type { BufferGeometry } from 'three'
 import { smoothstep } from '@modules/math/scalar'
-import { ball, blend, egg, type Field, fieldNormal, subtract, symmetric } from '../../kit/fields'
+import {
+  ball,
+  blend,
+  egg,
+  type Field,
+  fieldNormal,
+  slab,
+  subtract,
+  symmetric,
+} from '../../kit/fields'
 import { aim, band, bead } from '../../kit/ornaments'
 import { mix } from '../../kit/paint'
 import { type FlatPoint, type Point, through, vector } from '../../kit/points'
 import { sculpt } from '../../kit/sculpt'
-import { hoop } from '../../kit/shapes'
+import { hoop, lathe } from '../../kit/shapes'
 import { decal, frontZ, oval } from '../../kit/stickers'
 import { bright, fade, glossy, matte, paired, type Parts, satin } from '../../rig/parts'
 import { type Face, nearEye } from './face'
@@ -22,12 +31,34 @@ export const ROUND_FACE: Face = {
   mouthY: 1.15,
 }
 
-/** Short hair for the round face, with the face and ears cut out. Blend locks on to it. */
-export const HAIR_CAP = subtract(
-  0.04,
-  egg([0, 1.41, -0.04], [0.385, 0.345, 0.36]),
-  blend(0.05, egg([0, 1.24, 0.26], [0.36, 0.3, 0.34]), symmetric(ball([0.36, 1.22, 0.03], 0.1)))
+const FACE_AND_EARS = blend(
+  0.05,
+  egg([0, 1.24, 0.26], [0.36, 0.3, 0.34]),
+  symmetric(ball([0.36, 1.22, 0.03], 0.1)),
+  slab(0, 1.13)
 )
+
+/** Trims a mass of hair to the round face's hairline. */
+export function haircut(hair: Field): Field {
+  return subtract(0.04, hair, FACE_AND_EARS)
+}
+
+const SCALP = egg([0, 1.39, -0.05], [0.385, 0.365, 0.37])
+
+/** Short hair, to blend locks on to. */
+export const HAIR_CAP = haircut(SCALP)
+
+/** A strap round the hair, higher at the brow than at the nape. */
+export function headband(margin: number, halfHeight: number): BufferGeometry {
+  const radius = 0.372 + margin
+  const profile = through(
+    [radius - 0.05, -halfHeight],
+    [radius + 0.005, -halfHeight * 0.8],
+    [radius - 0.008, halfHeight * 0.8],
+    [radius - 0.06, halfHeight]
+  )
+  return lathe(profile, 24).rotateX(-0.2).translate(0, 1.49, -0.05)
+}
 
 export function onFront(surface: Field, [x, y]: FlatPoint): Point {
   return [x, y, frontZ(surface, x, y)]

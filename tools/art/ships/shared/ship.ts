@@ -1,8 +1,8 @@
 import type { BufferGeometry } from 'three'
 import { aim, gem, piping } from '../../kit/ornaments'
 import { mix, type Paint, paint } from '../../kit/paint'
-import { type Point, through } from '../../kit/points'
-import { lathe, orb } from '../../kit/shapes'
+import { type Point, through, vector } from '../../kit/points'
+import { lathe, orb, sweep } from '../../kit/shapes'
 import { oval } from '../../kit/stickers'
 import type { Blueprint } from '../../rig/blueprint'
 import { NAVY } from '../../rig/palette'
@@ -89,8 +89,8 @@ export function ship(
   }
 }
 
-/** The lamp that gives each ship its animal's face. */
-export function headlampEye(position: Point, facing: Point, radius: number): Parts {
+/** The lamp that gives each ship its animal's face. A visor makes it look keen. */
+export function headlampEye(position: Point, facing: Point, radius: number, visor?: Paint): Parts {
   const lens = (size: number, height: number): BufferGeometry =>
     lathe(
       through(
@@ -100,11 +100,22 @@ export function headlampEye(position: Point, facing: Point, radius: number): Par
         [0, height]
       ),
       12
-    )
+    ).rotateX(Math.PI / 2)
+  const brow = sweep(
+    through([-1.15, 0.15, 0], [-0.5, 0.68, 0.3], [0.5, 0.88, 0.25], [1.35, 0.55, -0.25]),
+    [0.1, 0.34, 0.36, 0.05],
+    7,
+    5
+  )
   return moved(
-    (part) => aim(part.scale(radius, radius, radius), position, facing),
-    bright('#ffffff', lens(1, 0.4)),
-    glossy('#1a1c48', lens(0.62, 0.56)),
-    glowing('#ffffff', gem([0.2, 0.1, 0.2]).translate(-0.2, 0.54, -0.1))
+    (part) =>
+      part
+        .scale(radius, radius, radius)
+        .lookAt(vector(facing))
+        .translate(...position),
+    bright('#fff8f0', lens(1, 0.3)),
+    bright(fade('#2c78d8', -0.6, '#141838', 0.1), lens(0.74, 0.46)),
+    glowing('#ffffff', gem([0.2, 0.2, 0.1]).translate(0.2, 0.12, 0.46)),
+    visor ? glossy(visor, brow) : []
   )
 }
