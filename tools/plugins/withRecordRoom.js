@@ -2,7 +2,7 @@ const { AndroidConfig, withGradleProperties } = require('expo/config-plugins')
 
 /**
  * AsyncStorage stops Android's database at 6 MB unless the build says otherwise, and 250 full scenes
- * take about 11 MB, or 40 MB if every letter is a long emoji.
+ * take about 10 MB, or 40 MB if every letter is a long emoji.
  */
 const DATABASE_MEGABYTES = 128
 
