@@ -1,4 +1,4 @@
-import { grow } from '../kit/fields'
+import { blend, grow } from '../kit/fields'
 import { band, bead, cushion, gem, star } from '../kit/ornaments'
 import { type Point, through, times } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
@@ -22,14 +22,16 @@ import {
 import { character } from './shared/character'
 import { cape, skirt } from './shared/cloth'
 import { brows, eyes, mouth } from './shared/face'
-import { ears, haircut, headband, nose, ROUND_FACE, skull } from './shared/head'
+import { ears, HAIR_CAP, haircut, headband, nose, ROUND_FACE, skull } from './shared/head'
 
 const PLATE = fade('#ffb028', 0.2, '#ffd860', 1.6)
 const TABARD = '#fffaf0'
 const SUNRISE = '#ff6a48'
 const SKIN = '#985834'
 const HAIR = fade('#442440', 1.3, '#784460', 1.8)
-const CURLS = haircut(fleece([0, 1.42, -0.05], [0.315, 0.3, 0.31], 60, 0.08))
+const CURLS = haircut(
+  blend(0.02, HAIR_CAP, fleece([0, 1.41, -0.05], [0.325, 0.325, 0.32], 60, 0.085))
+)
 const CREST_CENTRE: Point = [0, 1.42, -0.1]
 
 /** Seven rays fan out behind his head like the rising sun. */
@@ -75,8 +77,8 @@ export function blueprint(accent: string): Blueprint {
       nose(ROUND_FACE, '#884828', 0.033),
       ears(SKIN),
       matte(HAIR, sculpt(CURLS, 1350, 56)),
-      glossy(PLATE, headband(0.02, 0.034)),
-      glowing(accent, gem([0.05, 0.07, 0.035]).translate(0, 1.57, 0.335))
+      glossy(PLATE, headband(0.035, 0.034)),
+      glowing(accent, gem([0.05, 0.07, 0.035]).translate(0, 1.57, 0.35))
     ),
     eyes(ROUND_FACE, '#e09830'),
     brows(ROUND_FACE, '#241028', { thickness: 0.019 }),

@@ -15,8 +15,8 @@ import { HAIR_CAP, nose, ROUND_FACE, skull } from './shared/head'
 import { scarf } from './shared/scarf'
 
 const JACKET = '#ffb422'
-const TROUSERS = '#2474a4'
-const HAIR = fade('#6a1c44', 1.25, '#e85046', 1.85)
+const TROUSERS = '#2c8cc4'
+const HAIR = fade('#8c2448', 1.25, '#e85046', 1.85)
 const HAIR_TIE: Point = [0.05, 1.77, -0.17]
 
 function hair(accent: string): Parts {

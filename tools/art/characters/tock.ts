@@ -34,8 +34,8 @@ function clockFace(): Parts {
   return [
     glossy(ENAMEL, sculpt(CASE, 640)),
     bright('#ffeccc', decal(FACE.surface, dial, -0.001, 5)),
-    glossy(GOLD, cushion(star([0, DIAL_Y], 0.22, 10, 0.75), 0.05).translate(0, 0, -0.225)),
-    glossy(CHERRY, bead([0, DIAL_Y, -0.26], 0.058)),
+    glossy(GOLD, cushion(star([0, DIAL_Y], 0.22, 10, 0.75), 0.05).translate(0, 0, -0.285)),
+    glossy(CHERRY, bead([0, DIAL_Y, -0.32], 0.058)),
     glossy(
       GOLD,
       piping(

@@ -6,11 +6,11 @@ import {
   type GLTF,
   Logger,
   type Node,
-  NodeIO,
   type Primitive,
   type Scene,
   type Skin,
   type TypedArray,
+  WebIO,
 } from '@gltf-transform/core'
 import { KHRMaterialsUnlit, KHRMeshQuantization } from '@gltf-transform/extensions'
 import { quantize } from '@gltf-transform/functions'
@@ -132,7 +132,7 @@ async function encodeGlb({
     if (isReplaced) accessor.dispose()
   }
   document.createExtension(KHRMeshQuantization).setRequired(true)
-  return new NodeIO()
+  return new WebIO()
     .registerExtensions([KHRMaterialsUnlit, KHRMeshQuantization])
     .writeBinary(document)
 }
