@@ -1,0 +1,70 @@
+import { type ReactElement, useEffect, useMemo } from 'react'
+import type { StyleProp, ViewStyle } from 'react-native'
+import {
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
+  useDerivedValue,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated'
+import { layOutRoll, type TitlePart } from '@modules/titles/roll'
+import type { Titles } from '@modules/titles/timing'
+import { PictureLayer } from './PictureLayer'
+import { RollTrack } from './RollTrack'
+import { Sky } from './Sky'
+
+// The roll is the movie itself, and standing still it couldn't be read.
+const STEADY = { easing: Easing.linear, reduceMotion: ReduceMotion.Never }
+
+interface TitlesViewProps {
+  titles: Titles
+  part: TitlePart
+  loop?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+/** Plays the crawl or the credits over a 16:9 parent. An edit carries on from the same point. */
+export function TitlesView({ titles, part, loop = false, style }: TitlesViewProps): ReactElement {
+  const { crawl, credits, creditsEnabled } = titles
+  const roll = useMemo(
+    () => layOutRoll({ crawl, credits, creditsEnabled }, part),
+    [crawl, credits, creditsEnabled, part]
+  )
+  const { durationMs, travel } = roll
+  const laps = useSharedValue(0)
+  const head = useDerivedValue(
+    () => travel.from + (travel.to - travel.from) * (loop ? laps.get() % 1 : laps.get())
+  )
+
+  useEffect(() => laps.set(0), [laps, part])
+
+  useEffect(() => {
+    if (durationMs === 0) return laps.set(0)
+    const done = laps.get()
+    laps.set(
+      loop
+        ? withRepeat(
+            withTiming(done + 1, { ...STEADY, duration: durationMs }),
+            -1,
+            false,
+            undefined,
+            STEADY.reduceMotion
+          )
+        : withTiming(1, { ...STEADY, duration: durationMs * (1 - done) })
+    )
+    return () => cancelAnimation(laps)
+  }, [laps, durationMs, loop, part])
+
+  return (
+    <PictureLayer style={style}>
+      {(scale) => (
+        <>
+          <Sky />
+          <RollTrack roll={roll} head={head} scale={scale} />
+        </>
+      )}
+    </PictureLayer>
+  )
+}
