@@ -57,10 +57,10 @@ export function addGait(pose: Pose, figure: FigureFrame, grip: Grip): void {
   const onLeft = Math.cos(cycle * TAU)
   const leftBack = Math.sin(cycle * TAU)
   const bank = clamp(figure.turnRate * speed * -0.025, -0.22, 0.22)
-  const height = lerp(-0.043 + overFoot * 0.024, -0.03 - overFoot * 0.055, run)
+  const height = lerp(-0.043 + overFoot * 0.024, -0.015 - overFoot * 0.065, run)
   pose.stretch *= 1 - share
   pull(pose.hipsShift, onLeft * lerp(0.022, 0.01, run), height, run * 0.02, share)
-  pull(pose.hips, lerp(0.03, 0.2, run), leftBack * 0.14, bank, share)
+  pull(pose.hips, lerp(0.03, 0.28, run), leftBack * 0.14, bank, share)
   pull(pose.chest, lerp(0.02, 0.12, run), leftBack * lerp(-0.28, -0.42, run), onLeft * -0.04, share)
   pull(
     pose.head,
@@ -74,12 +74,11 @@ export function addGait(pose: Pose, figure: FigureFrame, grip: Grip): void {
   pose.frown += run * 0.12 * share
   pose.mouth += run * 0.35 * share
 
-  const pump = leftBack * lerp(0.2, 0.25, run)
+  const pump = leftBack * lerp(0.23, 0.3, run)
   const hang = lerp(-0.3, -0.15, run)
   pull(pose.leftHand, 0.18, hang + pump * run * 0.35, 0.06 + pump, share)
   if (grip === 'bare')
     return pull(pose.rightHand, -0.18, hang - pump * run * 0.35, 0.06 - pump, share)
-  pull(pose.rightHand, -0.27, -0.16, 0.16 - pump * 0.45, share)
-  pose.weapon.x += (run * 0.25 + leftBack * 0.12) * share
-  pose.weapon.z += run * 0.2 * share
+  pull(pose.rightHand, -0.24, -0.17, 0.2 - pump * 0.45, share)
+  pull(pose.weapon, 1.05 + leftBack * 0.14, -0.25, 0.15, share)
 }

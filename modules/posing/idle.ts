@@ -1,6 +1,7 @@
 import type { CharacterRole } from '@config/types/content'
 import type { FigureFrame } from '@config/types/frame'
 import { noise } from '@modules/math/noise'
+import { smoothstep } from '@modules/math/scalar'
 import type { Grip } from './grip'
 import { blendPose, createPose, type Pose, pull } from './pose'
 import { fidget, wave } from './rhythm'
@@ -104,6 +105,12 @@ export function standIdle(
   blendPose(pose, stance, 1)
   if (grip !== 'bare') pull(pose.rightHand, -0.25, -0.16, 0.2, 1)
   if (grip === 'gun') pull(pose.weapon, 1.15, -0.45, 0, 1)
+  if (grip === 'blade') {
+    // With the sword arm towards the audience, an upright blade would hide the face.
+    const lowered = smoothstep(0.2, 0.75, Math.sin(figure.rotY))
+    pull(pose.weapon, 1.12, -0.1, 0.1, lowered)
+    pull(pose.rightHand, -0.16, -0.22, 0.26, lowered)
+  }
 
   const breath = wave(timeMs, breathMs, seed)
   const lateBreath = wave(timeMs, breathMs, seed - 0.9)

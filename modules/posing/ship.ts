@@ -5,6 +5,8 @@ import { blendPose, createPose, type Pose, pull } from './pose'
 import { wave } from './rhythm'
 
 const LEVEL_FLIGHT = createPose()
+/** Seen from the floor a ship would be a thin line, so it tips its back towards the audience. */
+const SHOW_OFF = 0.42
 
 function addManoeuvre(pose: Pose, { kind, ageMs, variant }: GestureFrame): void {
   const progress = ageMs / GESTURE_MS[kind]
@@ -34,7 +36,9 @@ export function poseShip(pose: Pose, figure: FigureFrame, timeMs: number): void 
   pose.shift.y = wave(timeMs, 2400, seed) * 0.11
   pose.tumble.x = wave(timeMs, 2400, seed + 1.4) * -0.04 - clamp(figure.climbRate * 0.16, -0.5, 0.5)
   pose.tumble.z =
-    wave(timeMs, 3700, seed) * 0.07 - clamp(figure.turnRate * (0.12 + speed * 0.04), -0.95, 0.95)
+    wave(timeMs, 3700, seed) * 0.07 - clamp(figure.turnRate * (0.12 + speed * 0.04), -0.75, 0.75)
+  pose.tumble.x += SHOW_OFF * Math.cos(figure.rotY)
+  pose.tumble.z += SHOW_OFF * Math.sin(figure.rotY)
 
   const diving = smoothstep(0, 0.3, fallen)
   pull(pose.tumble, 0.6, 0, -0.8 + Math.sin(fallen * 16) * 0.25, diving)

@@ -7,7 +7,7 @@ const BEAT_MS = 850
 
 /** A speaker goes through these in turn: the left fist's place, the head's tilt and the brows. */
 const FLOURISHES = [
-  { x: 0.33, y: 0.17, z: 0.12, tilt: 0.08, frown: -0.08 },
+  { x: 0.29, y: 0.23, z: 0.12, tilt: 0.08, frown: -0.08 },
   { x: 0.14, y: -0.08, z: 0.34, tilt: -0.04, frown: 0.14 },
   { x: 0.36, y: -0.06, z: 0.16, tilt: -0.09, frown: -0.16 },
   { x: -0.06, y: -0.08, z: 0.27, tilt: 0.05, frown: 0 },

@@ -27,10 +27,10 @@ export function circleDizzyStars(
     const at = around(
       head,
       angle,
-      0.48 * size,
+      0.52 * size,
       (0.56 + 0.07 * Math.sin(angle + timeMs * 0.002)) * size
     )
-    air.add(SHAPE.star, at, (index % 2 === 0 ? 0.13 : 0.095) * size, GOLD, 1, angle)
+    air.add(SHAPE.star, at, (index % 2 === 0 ? 0.16 : 0.12) * size, GOLD, 1, angle)
   }
 }
 
@@ -85,9 +85,9 @@ export function kickUpDust({ air, look }: Brushes, figure: FigureFrame): void {
     air.add(
       SHAPE.puff,
       at,
-      0.17 * size * pop(age, 0.4),
+      0.22 * size * pop(age, 0.5),
       screenColor(look.dustColor),
-      0.85 - age * 0.5,
+      0.85 - age * 0.7,
       age
     )
   }
@@ -141,6 +141,6 @@ export function billowSmoke({ air }: Brushes, figure: FigureFrame, timeMs: numbe
       (0.15 + age * 0.45) * size,
       0.4 * size + age * climb
     )
-    air.add(SHAPE.puff, at, 0.46 * size * pop(age, 0.55), SMOKE, 0.9 - age * 0.4, age - 0.5)
+    air.add(SHAPE.puff, at, 0.6 * size * pop(age, 0.55), SMOKE, 0.9 - age * 0.4, age - 0.5)
   }
 }

@@ -63,13 +63,13 @@ const bolt: Painter = (brushes, effect, color) => {
     direction,
     reach * 1.6
   )
-  brushes.air.streak(SHAPE.bolt, behind(reach), 0.11 * size, color, 1, direction, reach)
+  brushes.air.streak(SHAPE.bolt, behind(reach), 0.13 * size, color, 1, direction, reach)
   lightFloor(brushes, effect, 0.8 * size, color, 0.45)
 }
 
 const muzzle: Painter = ({ air }, effect, color) => {
   const { progress, size, seed } = effect
-  air.add(SHAPE.ring, effect, (0.12 + 0.24 * flung(progress)) * size, color, 1 - progress)
+  air.add(SHAPE.haze, effect, 0.5 * size, color, pop(progress, 0.25))
   air.add(SHAPE.burst, effect, 0.34 * size * pop(progress, 0.25), color, 1, seed)
 }
 
@@ -77,11 +77,10 @@ const clash: Painter = (brushes, effect, color) => {
   const { progress, size, seed } = effect
   const { air } = brushes
   const left = 1 - progress
-  air.add(SHAPE.ring, effect, (0.15 + 0.5 * flung(progress)) * size, color, left * left * 0.8)
   air.add(
     SHAPE.burst,
     effect,
-    0.5 * size * pop(progress * 1.5 + 0.06, 0.2),
+    0.5 * size * pop(progress * 1.5 + 0.09, 0.2),
     GOLD,
     1,
     seed + progress * 0.6
@@ -104,29 +103,22 @@ const clash: Painter = (brushes, effect, color) => {
 const impact: Painter = (brushes, effect, color) => {
   const { progress, size, seed } = effect
   brushes.air.add(
-    SHAPE.ring,
-    effect,
-    (0.12 + 0.4 * flung(progress)) * size,
-    color,
-    (1 - progress) ** 2
-  )
-  brushes.air.add(
     SHAPE.burst,
     effect,
-    0.44 * size * pop(progress * 1.4 + 0.06, 0.22),
+    0.52 * size * pop(progress * 1.4 + 0.06, 0.22),
     color,
     1,
     seed
   )
-  throwStars(brushes, effect, 4, 0.85, 0.1)
+  throwStars(brushes, effect, 5, 1, 0.13)
 }
 
 const dust: Painter = ({ air, look }, effect) => {
   const { progress, size, seed } = effect
   const color = screenColor(look.dustColor)
-  const puffs = 9
+  const puffs = 12
   for (let index = 0; index < puffs; index++) {
-    const bulk = (0.13 + 0.11 * noise(seed, index)) * size
+    const bulk = (0.16 + 0.14 * noise(seed, index)) * size
     const at = around(
       effect,
       seed + (index / puffs) * TAU,
@@ -138,7 +130,7 @@ const dust: Painter = ({ air, look }, effect) => {
       at,
       bulk * pop(progress, 0.25),
       color,
-      0.9 * smoothstep(1, 0.5, progress),
+      0.8 * smoothstep(1, 0.15, progress),
       noise(seed, index) - 0.5
     )
   }

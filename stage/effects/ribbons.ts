@@ -13,7 +13,7 @@ import { createMesh } from '../layers'
 import { PREMULTIPLIED } from '../materials/glow'
 
 /** Every ribbon has this many rungs. */
-export const RIBBON_RUNGS = 10
+export const RIBBON_RUNGS = 12
 const MOST_RIBBONS = 36
 const POINTS_PER_RIBBON = RIBBON_RUNGS * 3
 const CORNERS_PER_RIBBON = (RIBBON_RUNGS - 1) * 12
@@ -34,7 +34,7 @@ const fragmentShader = /* glsl */ `
   varying vec4 tint;
 
   void main() {
-    gl_FragColor = vec4(tint.rgb, .7) * clamp(tint.a, 0., 1.);
+    gl_FragColor = vec4(tint.rgb, .85) * smoothstep(.05, .9, tint.a);
   }
 `
 

@@ -11,6 +11,8 @@ import type { LoadedModel } from './puppet'
 import { Wielder } from './wielder'
 
 const DOWN = new Vector3(0, -1, 0)
+/** At its true size, a gun by itself would be lost on the stage. */
+const GUN_GROWTH = new Vector3().setScalar(1.5)
 const SHADOW_RADIUS = 0.32
 
 const pommel = new Vector3()
@@ -27,6 +29,7 @@ export class WeaponPuppet extends Wielder {
   perform(figure: FigureFrame, timeMs: number, brushes: Brushes): void {
     this.strikePose(figure, timeMs, 0)
     this.body.poseWeaponArm(this.pose, this.grip)
+    if (this.style === 'gun') this.body.weapon.scale(GUN_GROWTH)
     this.carry(figure, HIPS)
 
     pommel.copy(this.body.right.fist).addScaledVector(DOWN, 0.2).applyMatrix4(this.toWorld)

@@ -85,11 +85,11 @@ export abstract class Wielder extends Puppet {
       }
       hilt
         .copy(asset.tip)
-        .multiplyScalar(0.15 + 0.6 * age)
+        .multiplyScalar(0.3 + 0.58 * age)
         .applyMatrix4(weaponToWorld)
       crest.copy(asset.tip).multiplyScalar(0.95).applyMatrix4(weaponToWorld)
       beyond.copy(asset.tip).multiplyScalar(1.04).applyMatrix4(weaponToWorld)
-      ribbons.addRung(hilt, crest, beyond, screenColor(model.glow), strength * (1 - age * age))
+      ribbons.addRung(hilt, crest, beyond, screenColor(model.glow), strength * (1 - age ** 3))
     }
   }
 }

@@ -62,18 +62,20 @@ export const SHAPE_FRAGMENT_GLSL = /* glsl */ `
     float angle = atan(point.x, point.y + 1e-5);
     if (shape == ${SHAPE.burst}) {
       float spike = abs(fract(angle * 1.5915) * 2. - 1.);
-      float reach = .3 + spike * spike * (.52 + .17 * cos(angle * 5.));
+      float reach = .36 + spike * spike * (.46 + .17 * cos(angle * 5.));
       float rays = within(reach, pixel * 2., radius);
       return mix(light(falloff * falloff, 0.), solid(mix(tint.rgb, vec3(1.), within(.75, .4, radius / reach)), 1.), rays);
     }
     if (shape == ${SHAPE.star}) {
       float fromPoint = abs(fract(angle * .7958 + .5) - .5) * 1.2566;
       float outward = radius * cos(fromPoint - 1.1);
-      return solid(mix(tint.rgb, vec3(1.), falloff * .7), within(.44, pixel * 1.5, outward));
+      return solid(mix(tint.rgb, vec3(1.), falloff * falloff * .6), within(.44, pixel * 1.5, outward));
     }
-    float billow = .86 + .14 * abs(sin(angle * 2.5));
-    float sunlit = within(.95, .25, distance(point, vec2(-.2, .3)));
-    return solid(tint.rgb * mix(vec3(.8, .7, .86), vec3(1.06), sunlit), within(billow, .05 + pixel, radius));
+    // A puff is six round lobes about a middle.
+    float lobe = (floor(angle * .9549) + .5) * 1.0472;
+    float outside = min(radius - .6, distance(point, vec2(sin(lobe), cos(lobe)) * .56) - .38 - .05 * sin(lobe * 2.));
+    float sunlit = within(1.05, .6, distance(point, vec2(-.2, .3)));
+    return solid(mix(tint.rgb * vec3(.96, .88, .98), tint.rgb + .14, sunlit), within(0., .1 + pixel, outside));
   }
 
   void main() {

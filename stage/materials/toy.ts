@@ -49,7 +49,7 @@ const vertexShader = /* glsl */ `
     facing = normalize(normalMatrix * posedNormal);
     toEye = normalize(-seen.xyz);
     vec3 toLamp = (viewMatrix * vec4(lampPosition, 1.) - seen).xyz;
-    lampLight = lampColor * max(0., dot(facing, toLamp)) / (.5 + 3. * dot(toLamp, toLamp));
+    lampLight = lampColor * max(0., dot(facing, toLamp)) / (1. + 6. * dot(toLamp, toLamp));
     gl_Position = projectionMatrix * seen;
   }
 `

@@ -68,17 +68,17 @@ export const SHOTS: Readonly<Record<Grip, Clip>> = {
   ),
   bare: shot(
     {
-      hips: [0.08, 0, 0],
-      chest: [0.14, 0, 0],
-      head: [-0.25, 0, 0],
-      leftHand: [-0.1, 0.1, 0.4],
-      rightHand: [0.1, 0.1, 0.4],
+      hips: [0.08, 0.35, 0],
+      chest: [0.05, 0.7, 0],
+      head: [-0.15, -1, 0],
+      leftHand: [0.3, -0.04, -0.22],
+      rightHand: [0.02, 0.1, 0.43],
     },
     {
-      chest: [-0.3, 0, 0],
-      head: [0.05, 0, 0],
-      leftHand: [0.16, 0.12, 0.27],
-      rightHand: [-0.16, 0.12, 0.27],
+      chest: [-0.22, 0.5, 0],
+      head: [0, -0.85, 0],
+      leftHand: [0.36, 0.1, -0.1],
+      rightHand: [-0.08, 0.2, 0.33],
     }
   ),
 }

@@ -90,7 +90,7 @@ const SHEETS: Record<string, Strip[]> = {
         ],
         cues: [filmCue(0, 'hero', 'tavi-1')],
       }),
-      timesMs: every(380),
+      timesMs: every(300, 750),
       view: TWO_SHOT,
     },
     {

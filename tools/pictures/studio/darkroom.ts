@@ -11,6 +11,13 @@ export type PictureJob = (photograph: Photograph) => Promise<void>
 
 const OVERSAMPLING = 2
 
+/** A glow adds more light than it hides, which a PNG can only hold by hiding more. */
+function keepGlow(pixels: Uint8Array): void {
+  for (let red = 0; red < pixels.length; red += 4) {
+    pixels[red + 3] = Math.max(pixels[red], pixels[red + 1], pixels[red + 2], pixels[red + 3])
+  }
+}
+
 /** Writes below the project's root, in the format that the file's name gives. */
 export async function savePicture(file: string, picture: Sharp): Promise<void> {
   const target = path.join(PROJECT_ROOT, file)
@@ -49,8 +56,10 @@ export async function runPictureJobs(jobs: Record<string, PictureJob>): Promise<
     const shoot = await openStudio(page)
     const photograph: Photograph = async (shot) => {
       const size = { width: shot.width * OVERSAMPLING, height: shot.height * OVERSAMPLING }
-      const pixels = await shoot({ ...shot, ...size })
-      return sharp(pixels, { raw: { ...size, channels: 4 } })
+      const pixels = await shoot({ ...shot, pixelRatio: OVERSAMPLING })
+      if (shot.cutOut) keepGlow(pixels)
+      return sharp(pixels, { raw: { ...size, channels: 4, premultiplied: true } })
+        .flip()
         .resize(shot.width, shot.height)
         .png({ compressionLevel: 1 })
         .toBuffer()

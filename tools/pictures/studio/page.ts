@@ -19,7 +19,7 @@ const stage = createStage(readAsset)
 const renderer = new WebGLRenderer({ alpha: true })
 
 async function shoot(shot: StudioShot): Promise<Uint8Array> {
-  const { width, height } = shot
+  const [width, height] = [shot.width, shot.height].map((side) => side * (shot.pixelRatio ?? 1))
   await stage.load(contentsOfFrame(shot.frame), shot.detail)
   stage.show(shot, shot)
   stage.scene.traverse(({ layers, name }) =>
@@ -27,9 +27,10 @@ async function shoot(shot: StudioShot): Promise<Uint8Array> {
   )
   renderer.setSize(width, height)
   renderer.render(stage.scene, stage.camera)
-  const paper = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!
-  paper.drawImage(renderer.domElement, 0, 0)
-  return new Uint8Array(paper.getImageData(0, 0, width, height).data.buffer)
+  const gl = renderer.getContext()
+  const pixels = new Uint8Array(width * height * 4)
+  gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, pixels)
+  return pixels
 }
 
 Object.assign(window, { shoot })

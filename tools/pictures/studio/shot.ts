@@ -4,6 +4,7 @@ import type { StagePicture, ViewSize } from '@stage/types'
 
 export interface StudioShot extends StagePicture, ViewSize {
   detail?: Detail
+  pixelRatio?: number
   /** Only the figures, on nothing. */
   cutOut?: boolean
 }

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test'
 import { build } from 'esbuild'
 import type { StudioShot } from './shot'
 
-/** Draws a shot with the real stage, and gives its RGBA pixels from the top down. */
+/** Draws a shot with the real stage, and gives its premultiplied RGBA pixels from the bottom up. */
 export type Shoot = (shot: StudioShot) => Promise<Uint8Array>
 
 declare const shoot: Shoot

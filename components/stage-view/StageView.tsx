@@ -1,0 +1,110 @@
+import './defineEmitWarning'
+import { useIsFocused } from '@react-navigation/native'
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native'
+import type { Scene } from '@config/types/scene'
+import { useServices } from '@context/ServicesContext'
+import { useIsForeground } from '@hooks/useIsForeground'
+import type { Detail } from '@stage/contents'
+import type { StageHandle, StagePicture, ViewSize } from '@stage/types'
+import { FrameLoop } from './FrameLoop'
+import { createLiveStage } from './liveStage'
+import { StageCanvas } from './StageCanvas'
+import { StageStatus } from './StageStatus'
+import { useStageContents } from './useStageContents'
+
+interface StageViewProps {
+  ref?: Ref<StageHandle>
+  /** Says which world and models to load. A new object wakes the view. */
+  scene: Scene
+  /** Called once for each frame that is drawn. */
+  picture: () => StagePicture
+  /** Draws without pause. Otherwise it draws only for a while after being woken. */
+  playing: boolean
+  onDrawn?: (picture: StagePicture) => void
+  /** Called whenever all that the scene uses has loaded and been drawn. */
+  onReady?: () => void
+  style?: StyleProp<ViewStyle>
+}
+
+/** The live stage. It takes no touches: ask its handle what lies under a gesture. */
+export function StageView({
+  ref,
+  scene,
+  picture,
+  playing,
+  onDrawn,
+  onReady,
+  style,
+}: StageViewProps): ReactElement {
+  const { assets } = useServices()
+  const isFocused = useIsFocused()
+  const isForeground = useIsForeground()
+  const live = useMemo(() => createLiveStage((path) => assets.read(path)), [assets])
+  const [size, setSize] = useState<ViewSize | null>(null)
+  const [detail, setDetail] = useState<Detail>('full')
+  const [attempt, setAttempt] = useState(0)
+  const [hasCrashed, setHasCrashed] = useState(false)
+  const loadStatus = useStageContents(live, scene, detail, attempt)
+  const status = hasCrashed ? 'failed' : loadStatus
+
+  useImperativeHandle(ref, () => live.handle, [live])
+  useEffect(() => () => live.dispose(), [live])
+  useEffect(() => live.handle.wake(), [live, scene, size])
+  useEffect(() => {
+    // iOS forbids GL work in the background.
+    if (!isForeground) live.setUnavailable('the app is in the background')
+    else live.setUnavailable(status === 'failed' ? 'the stage failed to load' : null)
+  }, [live, isForeground, status])
+
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    const { width, height } = nativeEvent.layout
+    if (width > 0 && height > 0) setSize({ width, height })
+  }
+
+  const draw = (drawnSize: ViewSize): void => {
+    const drawn = picture()
+    if (live.draw(drawn, drawnSize)) onReady?.()
+    onDrawn?.(drawn)
+  }
+
+  const handleRetry = (): void => {
+    setHasCrashed(false)
+    setAttempt(attempt + 1)
+  }
+
+  const isShowing = isFocused && isForeground && status === 'ready' && size !== null
+  return (
+    <View style={[styles.view, style]} onLayout={handleLayout} testID="stage-view">
+      <ErrorBoundary key={attempt} fallback={null} onError={() => setHasCrashed(true)}>
+        <StageCanvas detail={detail}>
+          <FrameLoop
+            live={live}
+            playing={playing}
+            onFrame={isShowing ? () => draw(size) : null}
+            onSlow={() => setDetail('light')}
+          />
+        </StageCanvas>
+      </ErrorBoundary>
+      {status !== 'ready' && <StageStatus hasFailed={status === 'failed'} onRetry={handleRetry} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  view: { overflow: 'hidden' },
+})
