@@ -10,20 +10,11 @@ import type { Blueprint } from '../rig/blueprint'
 import { CREAM, GOLD } from '../rig/palette'
 import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import {
-  armBand,
-  arms,
-  boots,
-  fists,
-  legBand,
-  legs,
-  shoulderPlate,
-  TORSOS,
-  wrap,
-} from './shared/body'
+import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { type Face, litFace } from './shared/face'
 import { onFront } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const ENAMEL = fade('#f05a1c', 0.2, '#ff9430', 1.6)
 const IRON = '#7460b8'

@@ -8,11 +8,12 @@ import { sheet, sweep } from '../kit/shapes'
 import type { Blueprint } from '../rig/blueprint'
 import { fade, glossy, glowing, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import { arms, boots, fists, legs, TORSOS, wrap } from './shared/body'
+import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { skirt } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { freckles, nose, ROUND_FACE, skull } from './shared/head'
+import { arms, boots, fists, legs } from './shared/limbs'
 
 const SKIN = '#68e8d8'
 const BELL = fade('#ff68c0', 1.45, '#ffc0e8', 1.95)

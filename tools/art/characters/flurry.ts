@@ -8,21 +8,12 @@ import { decal } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
 import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { WAIST } from '../rig/skeleton'
-import {
-  armBand,
-  arms,
-  boots,
-  fists,
-  legBand,
-  legs,
-  shoulderPlate,
-  TORSOS,
-  wrap,
-} from './shared/body'
+import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { skirt } from './shared/cloth'
 import { type Face, litFace } from './shared/face'
 import { onFront } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const ARMOUR = fade('#48c4f0', 0.2, '#98ecff', 1.7)
 const SUIT = '#5048b0'

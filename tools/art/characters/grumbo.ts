@@ -6,10 +6,11 @@ import { sweep } from '../kit/shapes'
 import type { Blueprint } from '../rig/blueprint'
 import { fade, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import { arms, boots, fists, fleece, fluff, legs } from './shared/body'
+import { fleece, fluff } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { onFront, skull } from './shared/head'
+import { arms, boots, fists, legs } from './shared/limbs'
 
 const WOOL = fade('#f0d8ff', 0.2, '#fff8ec', 1.1)
 const SKIN = '#7c9cff'

@@ -7,22 +7,12 @@ import type { Blueprint } from '../rig/blueprint'
 import { GOLD, STEEL } from '../rig/palette'
 import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { WAIST } from '../rig/skeleton'
-import {
-  armBand,
-  arms,
-  boots,
-  fists,
-  fleece,
-  legBand,
-  legs,
-  shoulderPlate,
-  TORSOS,
-  wrap,
-} from './shared/body'
+import { fleece, TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { cape, skirt } from './shared/cloth'
 import { brows, eyes, mouth } from './shared/face'
 import { ears, HAIR_CAP, haircut, headband, nose, ROUND_FACE, skull } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const PLATE = fade('#ffb028', 0.2, '#ffd860', 1.6)
 const TABARD = '#fffaf0'

@@ -8,20 +8,11 @@ import type { Blueprint } from '../rig/blueprint'
 import { CREAM, GOLD } from '../rig/palette'
 import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import {
-  armBand,
-  arms,
-  boots,
-  fists,
-  legBand,
-  legs,
-  shoulderPlate,
-  TORSOS,
-  wrap,
-} from './shared/body'
+import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { nose, skull } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const ARMOUR = fade('#88c038', 0.2, '#b0dc50', 1)
 const SKIN = '#ffd890'

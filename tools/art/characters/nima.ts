@@ -8,10 +8,11 @@ import type { Blueprint } from '../rig/blueprint'
 import { CREAM } from '../rig/palette'
 import { fade, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, HEM, WAIST } from '../rig/skeleton'
-import { armBand, arms, boots, fists, fluff, legBand, legs, wrap } from './shared/body'
+import { fluff, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { nose, openFronted, ROUND_FACE, skull } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs } from './shared/limbs'
 
 const PARKA = fade('#18b870', 0.3, '#48dc90', 1.7)
 const BERRY = '#ff5880'

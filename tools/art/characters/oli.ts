@@ -18,10 +18,11 @@ import {
   satin,
 } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import { armBand, arms, boots, fists, legBand, legs, TORSOS, wrap } from './shared/body'
+import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, mouth } from './shared/face'
 import { ears, HAIR_CAP, headband, lens, nose, ROUND_FACE, skull } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs } from './shared/limbs'
 import { scarf } from './shared/scarf'
 
 const SUIT = '#2fa0ff'

@@ -8,10 +8,11 @@ import type { Blueprint } from '../rig/blueprint'
 import { CREAM, GOLD, NAVY, STEEL } from '../rig/palette'
 import { fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
 import { bending } from '../rig/skeleton'
-import { armBand, arms, boots, fists, legBand, legs, wrap } from './shared/body'
+import { wrap } from './shared/body'
 import { character } from './shared/character'
 import { type Face, litFace } from './shared/face'
 import { onFront } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs } from './shared/limbs'
 
 const PAINTWORK = fade('#10bca8', 0.2, '#48e8c8', 1.6)
 const APRON = '#ff8030'

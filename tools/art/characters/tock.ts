@@ -7,11 +7,11 @@ import { decal, oval, stroke } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
 import { GOLD, NAVY, STEEL } from '../rig/palette'
 import { bright, fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
-import { armBand, arms, boots, fists, legs } from './shared/body'
 import { character } from './shared/character'
 import { bowTie } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { eyeglass, nose, onFront } from './shared/head'
+import { armBand, arms, boots, fists, legs } from './shared/limbs'
 
 const ENAMEL = fade('#7890ff', 0.5, '#90acff', 1.6)
 const CHERRY = '#f84858'

@@ -8,21 +8,12 @@ import type { Blueprint } from '../rig/blueprint'
 import { CREAM, GOLD } from '../rig/palette'
 import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import {
-  armBand,
-  arms,
-  boots,
-  fists,
-  legBand,
-  legs,
-  shoulderPlate,
-  TORSOS,
-  wrap,
-} from './shared/body'
+import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { bowTie } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { skull } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const VELVET = '#d82898'
 const COAT = fade(VELVET, 0.2, '#ff58b8', 1)

@@ -7,20 +7,11 @@ import type { Blueprint } from '../rig/blueprint'
 import { CREAM, GOLD, NAVY } from '../rig/palette'
 import { bright, fade, glossy, glowing, matte, on, paired, type Parts } from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
-import {
-  armBand,
-  arms,
-  boots,
-  fists,
-  legBand,
-  legs,
-  shoulderPlate,
-  TORSOS,
-  wrap,
-} from './shared/body'
+import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { freckles, nose, openFronted, ROUND_FACE, skull } from './shared/head'
+import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const ARMOUR = fade('#e8343f', 0.2, '#ff6a4a', 1.7)
 const HORN_BASE: Point = [0, 1.7, 0.1]

@@ -12,7 +12,7 @@ type Bone = (typeof SPINE)[number] | (typeof SIDED)[number] | 'hair'
 type Side = 'L' | 'R' | ''
 
 /** The pivots that each character chooses. Sided ones are given for the left, at +X. */
-export type HeadPivots = Record<'mouth' | 'eye' | 'brow' | 'hair', Point>
+type HeadPivots = Record<'mouth' | 'eye' | 'brow' | 'hair', Point>
 
 const PARENTS: Record<Bone, Bone | null> = {
   root: null,
