@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react'
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native'
+import { DISABLED_OPACITY, TARGET } from '@constants/theme'
+import { useSound } from '@context/SoundContext'
+import { useHaptics } from '@hooks/useHaptics'
+
+export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** The accessible name. */
+  label: string
+  onPress?(): void
+  /** For controls whose result has its own sound. */
+  silent?: boolean
+  style?: StyleProp<ViewStyle>
+  children?: ReactNode
+}
+
+/** What every control is made of: a named target that sinks, clicks and vibrates. */
+export function Press({
+  label,
+  onPress,
+  silent,
+  disabled,
+  role = 'button',
+  style,
+  ...props
+}: PressProps): ReactElement {
+  const sound = useSound()
+  const vibrate = useHaptics()
+
+  function handlePress(): void {
+    if (!silent) sound.playEffect('tap')
+    vibrate('tap')
+    onPress?.()
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.sunk,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET, userSelect: 'none' },
+  sunk: { transform: [{ translateY: 3 }] },
+  disabled: { opacity: DISABLED_OPACITY },
+})
