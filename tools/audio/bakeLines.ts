@@ -9,7 +9,7 @@ import { writeAac } from './ffmpeg'
 import { speakLine } from './lines/speakLine'
 import { VOICES } from './lines/voices'
 
-const KILOBITS = 40
+const KILOBITS = 48
 const TEXTS: Record<VoicedLocale, Record<string, string>> = { en: en.lines, ru: ru.lines }
 
 const measured: Record<VoicedLocale, Record<string, object>> = structuredClone(bakedAudio)

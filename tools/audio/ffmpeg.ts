@@ -52,6 +52,17 @@ export function master(sound: Sound, filters: string[], targetLufs: number): Sou
 
 export function writeAac(file: string, sound: Sound, kilobits: number): void {
   mkdirSync(path.dirname(file), { recursive: true })
-  const coding = ['-c:a', 'aac', '-b:a', `${kilobits}k`, '-movflags', '+faststart', '-bitexact']
+  // The default coder adds bursts to speech, some loud enough to clip.
+  const coding = [
+    '-c:a',
+    'aac',
+    '-aac_coder',
+    'fast',
+    '-b:a',
+    `${kilobits}k`,
+    '-movflags',
+    '+faststart',
+    '-bitexact',
+  ]
   runProgram('ffmpeg', ['-y', ...rawFormat(sound), '-i', '-', ...coding, file], sound.samples)
 }

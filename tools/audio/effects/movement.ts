@@ -5,7 +5,6 @@ import {
   air,
   arch,
   chime,
-  crackle,
   driven,
   glide,
   product,

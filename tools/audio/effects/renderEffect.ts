@@ -1,5 +1,7 @@
 import type { SoundEffect, SoundEffectId } from '@config/catalog/soundEffects'
 import { smoothstep } from '@modules/math/scalar'
+import { normalise, samplesIn } from '@modules/sound/samples'
+import { runWhole } from '@modules/sound/slices'
 import { BATTLE } from './battle'
 import { CONTROLS } from './controls'
 import { MOVEMENT } from './movement'
@@ -13,11 +15,11 @@ const FADE_SHARE = 0.12
 
 export function renderEffect({ id, durationMs }: SoundEffect, variation: number): Float32Array {
   const source = RECIPES[id](VARIATION_PITCHES[variation], 10 * variation + 1)
-  const length = (durationMs * EFFECT_RATE) / 1000
+  const length = samplesIn(durationMs, EFFECT_RATE)
   const samples = Float32Array.from(
     { length },
     (_, n) => source(n / EFFECT_RATE) * smoothstep(1, 1 - FADE_SHARE, n / length)
   )
-  const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0)
-  return samples.map((sample) => (sample * PEAK) / peak)
+  runWhole(normalise(samples, PEAK, Infinity))
+  return samples
 }

@@ -1,11 +1,15 @@
 import path from 'node:path'
 import type { VoicedLocale } from '@config/types/locale'
+import { peakOf } from '@modules/sound/samples'
+import { runWhole } from '@modules/sound/slices'
 import { master, readSound, type Sound } from '../ffmpeg'
 import { inScratchFolder, runProgram } from '../programs'
 import { type Sentence, toSentences } from './script'
 import type { Speaker, Voice } from './voices'
 
 interface Reader extends Pick<Voice, 'pitchHz' | 'formants' | 'pace' | 'melody'> {
+  /** Evens out their microphones: `slt` is dull and `nsh` hisses. */
+  trebleDb: number
   read(text: string, file: string): void
 }
 
@@ -25,11 +29,19 @@ const READERS: Record<Speaker, Reader> = {
     formants: 1.17,
     pace: 1,
     melody: 0.7,
+    trebleDb: 6,
     read: festival('cmu_us_slt_arctic_hts'),
   },
-  rms: { pitchHz: 100, formants: 1, pace: 0.95, melody: 0.9, read: flite('rms') },
-  awb: { pitchHz: 130, formants: 1, pace: 1.05, melody: 1, read: flite('awb') },
-  nsh: { pitchHz: 125, formants: 1, pace: 0.95, melody: 1.5, read: festival('msu_ru_nsh_clunits') },
+  rms: { pitchHz: 100, formants: 1, pace: 0.95, melody: 0.9, trebleDb: 3, read: flite('rms') },
+  awb: { pitchHz: 130, formants: 1, pace: 1.05, melody: 1, trebleDb: 3, read: flite('awb') },
+  nsh: {
+    pitchHz: 125,
+    formants: 1,
+    pace: 0.95,
+    melody: 1.5,
+    trebleDb: -2,
+    read: festival('msu_ru_nsh_clunits'),
+  },
 }
 
 const FORMAT = { sampleRate: 24_000, channels: 1 } as const
@@ -37,14 +49,10 @@ const LUFS = -16
 const PAUSE_SECONDS = 0.2
 const SILENCE_SHARE = 0.015
 const EDGE_SAMPLES = 240
-const CLARITY = [
-  'highpass=f=70',
-  'treble=g=3:f=3000',
-  'acompressor=threshold=0.05:ratio=2.5:attack=4:release=70',
-]
+const CLARITY = ['highpass=f=70', 'acompressor=threshold=0.05:ratio=2.5:attack=4:release=70']
 
 function trimmed(samples: Float32Array): Float32Array {
-  const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0)
+  const peak = runWhole(peakOf(samples))
   const isHeard = (sample: number): boolean => Math.abs(sample) > peak * SILENCE_SHARE
   const start = Math.max(0, samples.findIndex(isHeard) - EDGE_SAMPLES)
   return samples
@@ -80,7 +88,7 @@ export function speakLine(line: string, locale: VoicedLocale, voice: Voice): Sou
   ])
   return master(
     { ...FORMAT, samples: Float32Array.from(samples) },
-    [...CLARITY, ...voice.effects],
+    [`treble=g=${reader.trebleDb}:f=2500`, ...CLARITY, ...voice.effects],
     LUFS
   )
 }

@@ -31,7 +31,7 @@ export const VOICES: Record<string, Voice> = {
   oli:    { english: 'rms', pitchHz: 200, formants: 1.2,  pace: 1.08, melody: 1.5,  effects: [] },
   bloop:  { english: 'rms', pitchHz: 240, formants: 1.25, pace: 1,    melody: 1.5,  effects: BUBBLES },
   tock:   { english: 'awb', pitchHz: 160, formants: 1.08, pace: 0.96, melody: 0.3,  effects: CLOCKWORK },
-  nima:   { english: 'slt', pitchHz: 195, formants: 1.18, pace: 0.94, melody: 0.9,  effects: [] },
+  nima:   { english: 'slt', pitchHz: 195, formants: 1.15, pace: 0.94, melody: 0.9,  effects: [] },
   cinder: { english: 'rms', pitchHz: 100, formants: 0.93, pace: 1.03, melody: 1.7,  effects: GROWL },
   flurry: { english: 'slt', pitchHz: 178, formants: 1.2,  pace: 0.96, melody: 0.35, effects: HELMET },
   juno:   { english: 'slt', pitchHz: 220, formants: 1.14, pace: 1.02, melody: 1.6,  effects: QUAVER },
@@ -39,6 +39,6 @@ export const VOICES: Record<string, Voice> = {
   rivet:  { english: 'rms', pitchHz: 128, formants: 1.03, pace: 1.08, melody: 1.6,  effects: TIN },
   kito:   { english: 'awb', pitchHz: 180, formants: 1.12, pace: 0.94, melody: 1.1,  effects: [] },
   umbra:  { english: 'awb', pitchHz: 118, formants: 0.97, pace: 0.9,  melody: 1.9,  effects: THEATRE },
-  fern:   { english: 'slt', pitchHz: 280, formants: 1.22, pace: 0.95, melody: 1.5,  effects: [] },
+  fern:   { english: 'slt', pitchHz: 270, formants: 1.2,  pace: 0.92, melody: 1.5,  effects: [] },
   moss:   { english: 'awb', pitchHz: 92,  formants: 0.94, pace: 0.82, melody: 0.7,  effects: SHELL },
 }

@@ -25,7 +25,7 @@ const TONE = [
   'acompressor=threshold=0.004:ratio=1.6:attack=200:release=600',
 ]
 
-export function synthesise(rendition: Rendition): Sound {
+function synthesise(rendition: Rendition): Sound {
   return inScratchFolder((folder) => {
     const [midi, wav] = [path.join(folder, 'score.mid'), path.join(folder, 'score.wav')]
     writeFileSync(midi, toMidi(rendition))
