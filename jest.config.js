@@ -8,7 +8,13 @@ const aliases = Object.fromEntries(
 )
 
 const transform = {
-  '\\.[cm]?[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }],
+  '\\.[cm]?[jt]sx?$': [
+    'babel-jest',
+    {
+      presets: ['expo/internal/babel-preset'],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ],
 }
 
 /** Packages that publish only ES modules, Flow or JSX. Each entry is a prefix. */
@@ -25,6 +31,8 @@ const UNCOMPILED = [
   'react-redux',
   '@shopify/flash-list',
   'lucide-react-native',
+  'meshoptimizer',
+  'property-graph',
 ]
 const transformIgnorePatterns = [`/node_modules/(?!(${UNCOMPILED.join('|')}))`]
 
@@ -38,7 +46,9 @@ const phone = (platform, folders) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: testsIn(folders),
-  transform,
+  setupFiles: ['<rootDir>/test/setup/hermes.js', '<rootDir>/test/setup/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/afterEnvironment.js'],
+  transform: { ...transform, '\\.(glb|html)$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns,
   moduleNameMapper: { ...aliases, '^@react-three/fiber$': '@react-three/fiber/native' },
 })

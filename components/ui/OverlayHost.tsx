@@ -10,10 +10,13 @@ interface LayerProps {
 }
 
 function Layer({ isCovered, children }: LayerProps): ReactElement {
-  // `inert` keeps a browser's keyboard focus out, and is missing from React Native's types.
-  const covered = isCovered && { 'aria-hidden': true, inert: true }
   return (
-    <View collapsable={false} style={StyleSheet.absoluteFill} {...covered}>
+    <View
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+      aria-hidden={isCovered}
+      inert={isCovered}
+    >
       {children}
     </View>
   )

@@ -1,0 +1,46 @@
+import { test as base, expect } from '@playwright/test'
+
+const LOCAL = /^(blob:|data:|about:|https?:\/\/(localhost|127\.0\.0\.1)[:/])/
+/** Chromium's software GL says this of any read-back. */
+const DRIVER_CHATTER = /GL Driver Message|GPU stall due to ReadPixels/
+
+/** Every test also fails on a console error or warning, and on a request that leaves this machine. */
+export const test = base.extend({
+  expectedProblem: [null, { option: true }],
+  watchdog: [
+    async ({ context, expectedProblem }, run) => {
+      const problems = []
+      context.on('weberror', (error) => problems.push(String(error.error().stack)))
+      context.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type())) problems.push(message.text())
+      })
+      context.on('request', (request) => {
+        if (!LOCAL.test(request.url())) problems.push(`Requested ${request.url()}`)
+      })
+      // A dev server would reload the page whenever a file is saved.
+      if (process.env.E2E_URL) await context.routeWebSocket(/./, () => {})
+      await run()
+      expect(
+        problems.filter((text) => !DRIVER_CHATTER.test(text) && !expectedProblem?.test(text))
+      ).toEqual([])
+    },
+    { auto: true },
+  ],
+})
+
+export { expect }
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true })
+
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox()
+  return { x: x + width / 2, y: y + height / 2 }
+}
+
+/** From a fresh Home into the Editor. */
+export async function openNewScene(page, world = 'Tree-top Command') {
+  await page.goto('/')
+  await button(page, 'New scene').click()
+  await page.getByRole('button', { name: world }).click()
+  await expect(button(page, 'Record')).toBeVisible()
+}

@@ -1,0 +1,18 @@
+const { configure } = require('@testing-library/react-native')
+const { AppState } = require('react-native')
+
+configure({ asyncUtilTimeout: 20_000 })
+
+const listeners = new Set()
+
+beforeEach(() => {
+  AppState.currentState = 'active'
+  AppState.addEventListener = (event, listener) => {
+    if (event === 'change') listeners.add(listener)
+    return { remove: () => listeners.delete(listener) }
+  }
+  AppState.emit = (state) => {
+    AppState.currentState = state
+    for (const listener of [...listeners]) listener(state)
+  }
+})
