@@ -1,9 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import type { LucideProps } from 'lucide-react-native'
+import type { ComponentType, ReactElement } from 'react'
 import { View } from 'react-native'
 import { type ColorName, COLORS } from '@constants/theme'
 
-export type IconShape = LucideIcon
+export type IconShape = ComponentType<LucideProps>
 
 interface IconProps {
   shape: IconShape

@@ -9,6 +9,7 @@ import {
 import { DISABLED_OPACITY, TARGET } from '@constants/theme'
 import { useSound } from '@context/SoundContext'
 import { useHaptics } from '@hooks/useHaptics'
+import { LivePressable } from './LivePressable'
 
 export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** The accessible name. */
@@ -16,6 +17,8 @@ export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 
   onPress?(): void
   /** For controls whose result has its own sound. */
   silent?: boolean
+  /** For performing: it acts on touch-down, also while another finger drags. */
+  live?: boolean
   style?: StyleProp<ViewStyle>
   children?: ReactNode
 }
@@ -25,6 +28,7 @@ export function Press({
   label,
   onPress,
   silent,
+  live,
   disabled,
   role = 'button',
   style,
@@ -39,8 +43,9 @@ export function Press({
     onPress?.()
   }
 
+  const Target = live ? LivePressable : Pressable
   return (
-    <Pressable
+    <Target
       role={role}
       aria-label={label}
       disabled={disabled}

@@ -1,0 +1,66 @@
+import Footprints from 'lucide-react-native/icons/footprints'
+import Rocket from 'lucide-react-native/icons/rocket'
+import Sword from 'lucide-react-native/icons/sword'
+import Zap from 'lucide-react-native/icons/zap'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { type Action, ACTIONS } from '@config/types/content'
+import { SPACE } from '@constants/theme'
+import { Tumble } from './Tumble'
+import { Disc } from './ui/Disc'
+import type { IconShape } from './ui/Icon'
+
+export const ACTION_ICONS: Record<Action, IconShape> = {
+  walk: Footprints,
+  fire: Zap,
+  swing: Sword,
+  fly: Rocket,
+  fall: Tumble,
+}
+
+interface ActionDiscsProps {
+  onAction(action: Action): void
+  size?: number
+  disabled?: boolean
+  style?: StyleProp<ViewStyle>
+  /** Further discs, after the five. */
+  children?: ReactNode
+}
+
+export function ActionDiscs({
+  onAction,
+  size = 64,
+  disabled,
+  style,
+  children,
+}: ActionDiscsProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View style={[styles.row, style]}>
+      {ACTIONS.map((action) => (
+        <Disc
+          key={action}
+          label={t(`actions.${action}`)}
+          icon={ACTION_ICONS[action]}
+          tone={action}
+          size={size}
+          silent
+          live
+          disabled={disabled}
+          onPress={() => onAction(action)}
+        />
+      ))}
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    gap: SPACE.xs,
+    pointerEvents: 'box-none',
+  },
+})
