@@ -1,0 +1,76 @@
+import { FRAMES_PER_SECOND } from '@config/movieFormat'
+import { createEngine, type Engine } from '@modules/performance/engine'
+import { frameCount, frameTimeMs } from '@modules/rendering/plan'
+import { RenderError } from '@modules/rendering/protocol'
+import { movieSources } from '@modules/sound/cues'
+import { type DecodedSound, MIX_RATE, mixMovie } from '@modules/sound/mixer'
+import { sourceKey } from '@modules/sound/sources'
+import { movieTiming } from '@modules/titles/timing'
+import type { Bridge, Job } from './bridge'
+import { openEncoder } from './encoding/encoder'
+import { openPicture, type Picture } from './picture/picture'
+import { createPreview } from './preview'
+
+const REPORT_EVERY_MS = 200
+
+async function readAsset(bridge: Bridge, path: string): Promise<Uint8Array> {
+  const bytes = await bridge.read({ kind: 'asset', path })
+  if (!bytes) throw new RenderError('unknown', `Can't read ${path}`)
+  return bytes
+}
+
+async function loadSounds(engine: Engine, bridge: Bridge): Promise<Map<string, DecodedSound>> {
+  const decoder = new OfflineAudioContext(1, 1, MIX_RATE)
+  const sounds = new Map<string, DecodedSound>()
+  await Promise.all(
+    movieSources(engine).map(async (source) => {
+      const bytes = await (source.kind === 'clip'
+        ? bridge.read(source)
+        : readAsset(bridge, source.path))
+      if (!bytes) return
+      const sound = await decoder.decodeAudioData(bytes.slice().buffer)
+      sounds.set(sourceKey(source), {
+        channels: Array.from({ length: sound.numberOfChannels }, (_, index) =>
+          sound.getChannelData(index)
+        ),
+        sampleRate: sound.sampleRate,
+      })
+    })
+  )
+  return sounds
+}
+
+export async function makeMovie({ take, smoothing }: Job, bridge: Bridge): Promise<void> {
+  const { totalMs } = movieTiming(take)
+  const engine = createEngine(take)
+  const encoder = await openEncoder(totalMs, bridge.write)
+  let picture: Picture | undefined
+  try {
+    picture = await openPicture(engine, (path) => readAsset(bridge, path), smoothing)
+    const preview = createPreview(picture.canvas)
+    picture.drawPoster()
+    preview.update()
+    const poster = preview.toJpeg()
+    const soundBlocks = mixMovie(engine, await loadSounds(engine, bridge))
+
+    let reportedAt = performance.now()
+    for (let index = 0; index < frameCount(totalMs); index++) {
+      const block = index % FRAMES_PER_SECOND === 0 && soundBlocks.next().value
+      if (block) await encoder.addSound(block)
+      await encoder.addFrame(picture.draw(index), index)
+      if (performance.now() - reportedAt >= REPORT_EVERY_MS) {
+        preview.update()
+        bridge.send({ type: 'progress', doneMs: frameTimeMs(index) })
+        reportedAt = performance.now()
+      }
+      await bridge.breathe()
+    }
+    await encoder.finish()
+    bridge.send({ type: 'done', poster })
+  } catch (error) {
+    encoder.cancel()
+    throw error
+  } finally {
+    picture?.dispose()
+  }
+}

@@ -1,0 +1,101 @@
+import { WebGLRenderer } from 'three'
+import { MOVIE_SIZE } from '@config/movieFormat'
+import type { Frame } from '@config/types/frame'
+import type { Engine } from '@modules/performance/engine'
+import { frameTimeMs, layersAt } from '@modules/rendering/plan'
+import { RenderError, type Smoothing } from '@modules/rendering/protocol'
+import { movieTiming } from '@modules/titles/timing'
+import type { ReadAsset } from '@stage/assets/assetShelf'
+import { contentsOf } from '@stage/contents'
+import { createStage } from '@stage/createStage'
+import { loadFonts } from './fonts'
+import { createOverlays } from './overlays'
+import { bestSmoothing, STAGE_PAINTERS } from './stagePainters'
+
+/** How far into the action the poster is taken. */
+const POSTER_SHARE = 0.4
+
+/** Drawing throws once the GL context has been lost, which by itself would only give black. */
+export interface Picture {
+  readonly canvas: HTMLCanvasElement
+  /** A frame of the movie, as RGBA from the bottom row up. The next call overwrites it. */
+  draw(index: number): Uint8Array
+  drawPoster(): void
+  dispose(): void
+}
+
+function createRenderer(smoothing: Smoothing): WebGLRenderer {
+  const isDirect = smoothing === 'multisample'
+  const canvas = Object.assign(document.createElement('canvas'), MOVIE_SIZE)
+  const context = canvas.getContext('webgl2', {
+    antialias: isDirect,
+    depth: isDirect,
+    preserveDrawingBuffer: true,
+  })
+  if (!context) throw new RenderError('contextLost')
+  return Object.assign(new WebGLRenderer({ canvas, context }), { autoClear: false })
+}
+
+export async function openPicture(
+  engine: Engine,
+  readAsset: ReadAsset,
+  smoothing: Smoothing = bestSmoothing()
+): Promise<Picture> {
+  const { scene, captions } = engine.take
+  const timing = movieTiming(engine.take)
+  const stage = createStage(readAsset)
+  await Promise.all([stage.load(contentsOf(scene)), loadFonts()])
+
+  const renderer = createRenderer(smoothing)
+  const gl = renderer.getContext()
+  const paintStage = STAGE_PAINTERS[smoothing](renderer, stage)
+  const overlays = createOverlays(renderer, scene)
+  const pixels = new Uint8Array(MOVIE_SIZE.width * MOVIE_SIZE.height * 4)
+  // A context can be lost and restored between two frames, and what it held is gone all the same.
+  let wasLost = false
+  renderer.domElement.addEventListener('webglcontextlost', () => (wasLost = true))
+
+  function checked(paint: () => void): void {
+    try {
+      paint()
+    } finally {
+      if (wasLost || gl.isContextLost()) throw new RenderError('contextLost')
+    }
+  }
+
+  function drawAction(ms: number, nextMs: number | null): Frame {
+    const frame = engine.frameAt(ms)
+    const view = JSON.stringify(frame.camera)
+    const isStill =
+      nextMs !== null && view === JSON.stringify(engine.cameraAt(nextMs, frame.cameraSlot))
+    stage.show({ frame }, MOVIE_SIZE)
+    paintStage(isStill ? view : null)
+    return frame
+  }
+
+  function drawLayers(index: number): void {
+    const { actionMs, titles, darkness } = layersAt(timing, frameTimeMs(index))
+    if (actionMs !== null) {
+      const { speech } = drawAction(actionMs, layersAt(timing, frameTimeMs(index + 1)).actionMs)
+      if (speech && scene.captionsEnabled && !titles) overlays.caption(captions[speech.cueId])
+    }
+    if (titles) overlays.titles(titles)
+    if (darkness > 0) overlays.darken(darkness)
+    overlays.endFrame()
+    gl.readPixels(0, 0, MOVIE_SIZE.width, MOVIE_SIZE.height, gl.RGBA, gl.UNSIGNED_BYTE, pixels)
+  }
+
+  return {
+    canvas: renderer.domElement,
+    draw(index) {
+      checked(() => drawLayers(index))
+      return pixels
+    },
+    drawPoster: () => checked(() => drawAction(timing.actionMs * POSTER_SHARE, null)),
+    dispose() {
+      stage.dispose()
+      renderer.dispose()
+      gl.getExtension('WEBGL_lose_context')?.loseContext()
+    },
+  }
+}
