@@ -50,7 +50,7 @@ export function Press({
       aria-label={label}
       disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [
+      style={({ pressed }: { pressed: boolean }) => [
         styles.target,
         style,
         pressed && styles.sunk,

@@ -27,7 +27,6 @@ export function Segmented<Value extends string>({
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map((option) => {
         const isChosen = option.value === value
-        const color = isChosen ? 'white' : 'soft'
         return (
           <Press
             key={option.value}
@@ -39,8 +38,10 @@ export function Segmented<Value extends string>({
             style={styles.segment}
           >
             {isChosen && <Fill tone="blue" radius={RADIUS.button} />}
-            {option.icon && <Icon shape={option.icon} size={20} color={color} />}
-            <Text type="small" color={color} centered style={styles.label}>
+            {option.icon && (
+              <Icon shape={option.icon} size={20} color={isChosen ? 'white' : 'soft'} />
+            )}
+            <Text type="small" color={isChosen ? 'white' : 'soft'} centered style={styles.label}>
               {option.label}
             </Text>
           </Press>

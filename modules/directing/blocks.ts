@@ -85,3 +85,12 @@ export function cutBlocks(take: Take, endMs: number): CutBlock[] {
   }
   return blocks
 }
+
+/** The index of the block at `ms`, or else of the nearest within `slackMs`, or -1. */
+export function blockNear(blocks: readonly Block[], ms: number, slackMs: number): number {
+  const gaps = blocks.map(({ startMs, endMs }) =>
+    Math.max(startMs - ms, ms - Math.max(startMs, endMs - 1), 0)
+  )
+  const nearest = Math.min(...gaps)
+  return nearest <= slackMs ? gaps.indexOf(nearest) : -1
+}

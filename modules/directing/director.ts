@@ -49,6 +49,8 @@ export class Director {
   private readonly listeners = new Set<() => void>()
   private readonly lastDrags = new Map<string, GoEvent>()
   private nextLookMs = 0
+  /** The clock as the last input found it, so that every reading between two inputs agrees. */
+  private now = 0
 
   constructor(private readonly options: DirectorOptions) {
     const { take, mode } = options
@@ -66,12 +68,12 @@ export class Director {
   }
 
   actionMs(): number {
-    return actionPosition(this.shoot, this.options.clock(), this.lengths())
+    return actionPosition(this.shoot, this.now, this.lengths())
   }
 
   /** How far the countdown, the crawl or the credits have run. */
   phaseMs(): number {
-    return this.options.clock() - this.shoot.since
+    return this.now - this.shoot.since
   }
 
   /** The place in the movie, or null while none of it is running. */
@@ -83,6 +85,7 @@ export class Director {
   }
 
   send(input: ShootInput): void {
+    this.now = this.options.clock()
     const before = this.shoot.phase
     if (input.type === 'seek' && before === 'action') this.send({ type: 'stop' })
     // The playhead may go past the kept moves, so that more can be performed there.
@@ -90,7 +93,7 @@ export class Director {
       input.type === 'seek' ? { ...this.titles, actionMs: this.limitMs } : this.lengths()
     const isAtEnd = input.type === 'start' && this.shoot.heldMs >= lengths.actionMs
     const shoot = isAtEnd ? { ...this.shoot, heldMs: 0 } : this.shoot
-    this.shoot = nextShoot(shoot, input, this.options.clock(), lengths)
+    this.shoot = nextShoot(shoot, input, this.now, lengths)
 
     const { phase } = this.shoot
     const wasFilming = before !== 'credits' && before !== 'wrapped'
@@ -136,12 +139,6 @@ export class Director {
         { beforeAction: true }
       )
     }
-    this.announce()
-  }
-
-  /** Swaps the kept moves after an edit or an undo. Play must be paused. */
-  replaceMoves(performance: Performance): void {
-    this.setPass(startPass(performance))
     this.announce()
   }
 

@@ -19,6 +19,8 @@ export interface Engine {
   readonly take: Take
   frameAt(ms: number): Frame
   cameraAt(ms: number, slot: CameraSlot): CameraFrame
+  /** Whether a figure is there or on its way in. */
+  isOnstage(placementId: string, ms: number): boolean
   /** From `fromMs` up to, but not at, `toMs`. */
   momentsBetween(fromMs: number, toMs: number): Moment[]
   lines(): readonly SpokenLine[]
@@ -81,6 +83,10 @@ export function createEngine(firstTake: Take): Engine {
       }
     },
     cameraAt: (ms, slot) => cameraIn(instantAt(ms), slot),
+    isOnstage: (placementId, ms) =>
+      instantAt(ms).after.figures.some(
+        ({ member, onstage }) => onstage && member.mark.id === placementId
+      ),
     momentsBetween(fromMs, toMs) {
       const moments: Moment[] = []
       for (let tick = Math.max(0, Math.ceil(fromMs / TICK_MS)); tick * TICK_MS < toMs; tick++) {

@@ -1,0 +1,103 @@
+import LogIn from 'lucide-react-native/icons/log-in'
+import LogOut from 'lucide-react-native/icons/log-out'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { ActionDiscs } from '@components/ActionDiscs'
+import { FaceChoice } from '@components/ui/Face'
+import { Text } from '@components/ui/Text'
+import { Tool } from '@components/ui/Tool'
+import { MODELS } from '@config/catalog/models'
+import { SPACE } from '@constants/theme'
+import type { CastMember } from '@modules/performance/cast'
+import { useDirected } from './useDirector'
+import type { LiveSet } from './useSet'
+
+interface CastControlProps {
+  set: LiveSet
+  size: number
+}
+
+function useCanAct({ director }: LiveSet): boolean {
+  return useDirected(
+    director,
+    () => director.shoot.phase === 'action' || director.shoot.phase === 'paused'
+  )
+}
+
+function EntranceTool({ set, star }: { set: LiveSet; star: CastMember }): ReactElement {
+  const { t } = useTranslation()
+  const { director } = set
+  const isOnstage = useDirected(director, () =>
+    director.engine.isOnstage(star.mark.id, director.actionMs())
+  )
+  const [comes, goes] = star.kind === 'ship' ? ['arrive', 'leave'] : ['enter', 'exit']
+  return (
+    <Tool
+      label={t(`actions.${isOnstage ? goes : comes}`)}
+      icon={isOnstage ? LogOut : LogIn}
+      iconColor="brass"
+      tone="violet"
+      fitted
+      live
+      silent
+      disabled={!useCanAct(set)}
+      onPress={() => director.act(star.mark.id, isOnstage ? 'exit' : 'enter')}
+      style={styles.entrance}
+    />
+  )
+}
+
+/** Who acts next, and their way on and off the stage. */
+export function CastFaces({ set, size }: CastControlProps): ReactElement {
+  const { t } = useTranslation()
+  const { cast, star, select } = set
+  if (!star)
+    return (
+      <Text type="note" color="soft" centered style={styles.empty}>
+        {t('perform.noCast')}
+      </Text>
+    )
+  return (
+    <View style={styles.cast}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        role="radiogroup"
+        aria-label={t('perform.cast')}
+        contentContainerStyle={styles.faces}
+      >
+        {cast.map(({ mark }) => (
+          <FaceChoice
+            key={mark.id}
+            label={t(MODELS.get(mark.modelId).nameKey)}
+            modelId={mark.modelId}
+            size={size}
+            selected={mark === star.mark}
+            silent
+            onPress={() => select(mark.id)}
+          />
+        ))}
+      </ScrollView>
+      <EntranceTool set={set} star={star} />
+    </View>
+  )
+}
+
+export function StarActions({ set, size }: CastControlProps): ReactElement {
+  const { director, star } = set
+  return (
+    <ActionDiscs
+      size={size}
+      disabled={!useCanAct(set) || !star}
+      onAction={(action) => star && director.act(star.mark.id, action)}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  cast: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  faces: { paddingTop: SPACE.xs, paddingHorizontal: 2 },
+  entrance: { width: 62, height: 54 },
+  empty: { flex: 1, padding: SPACE.xs },
+})

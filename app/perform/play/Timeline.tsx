@@ -1,0 +1,183 @@
+import MessageCircleMore from 'lucide-react-native/icons/message-circle-more'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import Video from 'lucide-react-native/icons/video'
+import { type ReactElement, type ReactNode, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { Gesture, GestureDetector, ScrollView } from 'react-native-gesture-handler'
+import { Adjustable } from '@components/ui/Adjustable'
+import { Face } from '@components/ui/Face'
+import { Icon } from '@components/ui/Icon'
+import { Panel } from '@components/ui/Panel'
+import { Text } from '@components/ui/Text'
+import { Tool } from '@components/ui/Tool'
+import { SPACE } from '@constants/theme'
+import { useViewPoint, type WindowPoint } from '@hooks/useViewPoint'
+import {
+  type Block,
+  blockNear,
+  cutBlocks,
+  figureBlocks,
+  lineBlocks,
+} from '@modules/directing/blocks'
+import { clamp } from '@modules/math/scalar'
+import { formatClock } from '@modules/text/clock'
+import { useDirected } from '../live/useDirector'
+import type { LiveSet } from '../live/useSet'
+import { Playhead } from './Playhead'
+import { HEAD_WIDTH, ROW_HEIGHT, TimelineRow } from './TimelineRow'
+
+/** The timeline grows by this much whenever the playhead or the moves reach its end. */
+const SPAN_STEP_MS = 10_000
+const FINGER_SLACK = 14
+const SCRUB_SLOP = 4
+
+interface Track {
+  id: string
+  head: ReactNode
+  blocks: Block[]
+}
+
+interface TimelineProps {
+  set: LiveSet
+  /** Missing where nothing can be deleted. */
+  onDelete?(block: Block): void
+  style?: StyleProp<ViewStyle>
+}
+
+export function Timeline({
+  set: { director, cast, star, select },
+  onDelete,
+  style,
+}: TimelineProps): ReactElement {
+  const { t } = useTranslation()
+  const ruler = useRef<View>(null)
+  const pointOf = useViewPoint(ruler)
+  const [width, setWidth] = useState(0)
+  const [tapped, setTapped] = useState<{ trackId: string; starId?: string }>()
+  const performance = useDirected(director, () => director.pass.performance)
+  const second = useDirected(director, () => Math.floor(director.actionMs() / 1000))
+  const spanMs = Math.min(
+    director.limitMs,
+    (Math.floor(Math.max(performance.durationMs, second * 1000) / SPAN_STEP_MS) + 1) * SPAN_STEP_MS
+  )
+  const pixelsPerMs = width / spanMs
+
+  const take = { ...director.engine.take, performance }
+  const figureTracks = cast.map((member): Track => ({
+    id: member.mark.id,
+    head: <Face modelId={member.mark.modelId} size={28} />,
+    blocks: figureBlocks(performance, member),
+  }))
+  const sceneTracks: Track[] = [
+    {
+      id: 'lines',
+      head: <Icon shape={MessageCircleMore} color="brass" />,
+      blocks: lineBlocks(take),
+    },
+    { id: 'cuts', head: <Icon shape={Video} color="sky" />, blocks: cutBlocks(take, spanMs) },
+  ]
+
+  // Delete is offered for the block under the playhead, in the row that was tapped or selected last.
+  const trackId = tapped?.starId === star?.mark.id ? tapped?.trackId : star?.mark.id
+  const blocks = [...figureTracks, ...sceneTracks].find(({ id }) => id === trackId)?.blocks ?? []
+  const chosenIndex = useDirected(director, () =>
+    director.shoot.phase === 'paused' ? blockNear(blocks, director.actionMs(), 0) : -1
+  )
+  const chosen: Block | undefined = blocks[chosenIndex]
+  const isDeletable = chosen && (chosen.row === 'lines' || chosen.events.length > 0)
+
+  const msAt = (touch: WindowPoint): number =>
+    clamp(Math.round(pointOf(touch).x / pixelsPerMs), 0, spanMs - 1)
+  const seek = (ms: number): void => director.send({ type: 'seek', ms })
+
+  function handleTap(track: Track, touch: WindowPoint): void {
+    const ms = msAt(touch)
+    const block: Block | undefined =
+      track.blocks[blockNear(track.blocks, ms, FINGER_SLACK / pixelsPerMs)]
+    const isFigure = figureTracks.includes(track)
+    if (isFigure) select(track.id)
+    setTapped({ trackId: track.id, starId: isFigure ? track.id : star?.mark.id })
+    seek(block ? clamp(ms, block.startMs, Math.max(block.startMs, block.endMs - 1)) : ms)
+  }
+
+  const scrub = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SCRUB_SLOP, SCRUB_SLOP])
+    .onUpdate((touch) => seek(msAt(touch)))
+  const row = (track: Track): ReactElement => (
+    <TimelineRow
+      key={track.id}
+      {...track}
+      chosen={chosen}
+      pixelsPerMs={pixelsPerMs}
+      onTap={(touch) => handleTap(track, touch)}
+    />
+  )
+
+  return (
+    <Panel style={[styles.panel, style]}>
+      <GestureDetector gesture={scrub} touchAction="pan-y">
+        <View collapsable={false} style={styles.shrinking}>
+          <Adjustable
+            label={t('perform.timeline')}
+            value={second}
+            max={Math.floor(spanMs / 1000)}
+            step={1}
+            onChange={(seconds) => seek(seconds * 1000)}
+            style={styles.shrinking}
+          >
+            <View
+              ref={ruler}
+              onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+              style={styles.ruler}
+            >
+              <Text type="tiny" color="soft">
+                {formatClock(0)}
+              </Text>
+              <Text type="tiny" color="soft">
+                {formatClock(spanMs)}
+              </Text>
+            </View>
+            <ScrollView showsVerticalScrollIndicator={false} style={styles.figures}>
+              {figureTracks.map(row)}
+            </ScrollView>
+            {sceneTracks.map(row)}
+            <Playhead
+              director={director}
+              clock={formatClock(second * 1000)}
+              pixelsPerMs={pixelsPerMs}
+            />
+          </Adjustable>
+        </View>
+      </GestureDetector>
+      {onDelete && isDeletable && (
+        <Tool
+          label={t('common.delete')}
+          icon={Trash2}
+          tone="danger"
+          color="danger"
+          onPress={() => onDelete(chosen)}
+          style={[styles.delete, second * 1000 > spanMs / 2 ? styles.onLeft : styles.onRight]}
+        />
+      )}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { justifyContent: 'center', padding: SPACE.s, paddingRight: SPACE.m },
+  shrinking: { flexShrink: 1 },
+  ruler: {
+    height: 24,
+    marginLeft: HEAD_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  // Half a row peeps out, to show that more can be scrolled to.
+  figures: { flexGrow: 0, maxHeight: ROW_HEIGHT * 3.5 },
+  delete: { position: 'absolute', top: SPACE.s },
+  onLeft: { left: SPACE.s },
+  onRight: { right: SPACE.s },
+})

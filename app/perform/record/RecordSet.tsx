@@ -1,0 +1,172 @@
+import { usePreventRemove } from '@react-navigation/native'
+import Pointer from 'lucide-react-native/icons/pointer'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import Square from 'lucide-react-native/icons/square'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { type ReactElement, useCallback, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@components/ui/Button'
+import { Disc } from '@components/ui/Disc'
+import { Hud, Panel } from '@components/ui/Panel'
+import { Pill } from '@components/ui/Pill'
+import { Dialog } from '@components/ui/Sheet'
+import { Text } from '@components/ui/Text'
+import type { Performance, Take } from '@config/types/performance'
+import { SPACE } from '@constants/theme'
+import { useIsForeground } from '@hooks/useIsForeground'
+import { useLayout } from '@hooks/useLayout'
+import { useAppDispatch } from '@hooks/useStore'
+import { createMovie } from '@state/workflows/movies'
+import { CameraButtons } from '../live/CameraButtons'
+import { CastFaces, StarActions } from '../live/CastControls'
+import { LivePicture } from '../live/LivePicture'
+import { NextLineButton } from '../live/NextLineButton'
+import { CastBar, SetLayout } from '../live/SetLayout'
+import { useDirected } from '../live/useDirector'
+import { useSet } from '../live/useSet'
+import { RecordHeader, TimeFilmed, TimeLeft } from './RecordClock'
+
+const DRAG_TIP_MS = 5000
+
+export interface RecordSetProps {
+  take: Take
+  onMovie(movieId: string): void
+  onLeave(): void
+}
+
+/** How the saving of the take ended. A take that found no room is held for another try. */
+type Saved = { movieId: string } | { unsaved: Performance } | 'discarded'
+
+export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElement {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const { isLandscape, height } = useLayout()
+  const isForeground = useIsForeground()
+  const [saved, setSaved] = useState<Saved | null>(null)
+
+  const save = useCallback(
+    async (performance: Performance) => {
+      setSaved(null)
+      const movieId = await dispatch(createMovie({ ...take, performance }))
+      setSaved(movieId ? { movieId } : { unsaved: performance })
+    },
+    [dispatch, take]
+  )
+  const set = useSet({ take, mode: 'record', onPerformed: save })
+  const { director } = set
+  const phase = useDirected(director, () => director.shoot.phase)
+  const needsTip = useDirected(
+    director,
+    () =>
+      director.actionMs() < DRAG_TIP_MS &&
+      Object.keys(director.pass.performance.figures).length === 0
+  )
+  const stop = (): void =>
+    director.send({ type: director.shoot.phase === 'credits' ? 'skip' : 'stop' })
+
+  const isLeaving = phase === 'abandoned' || saved === 'discarded'
+  const outcome = saved === 'discarded' ? null : saved
+  const movieId =
+    outcome && 'movieId' in outcome && phase === 'wrapped' && isForeground ? outcome.movieId : null
+  // Android's Back is Stop, so it never throws a recording away.
+  usePreventRemove(!isLeaving && !movieId, stop)
+  useEffect(() => {
+    if (movieId) onMovie(movieId)
+    else if (isLeaving) onLeave()
+  }, [movieId, isLeaving, onMovie, onLeave])
+
+  const isShort = height < 700
+  const stopDisc = (
+    <Disc
+      label={t('perform.stop')}
+      icon={Square}
+      filledIcon
+      tone="crimson"
+      crowned
+      size={isShort ? 84 : 96}
+      onPress={stop}
+    />
+  )
+  return (
+    <SetLayout
+      above={!isLandscape && <RecordHeader director={director} />}
+      left={isLandscape && <CameraButtons set={set} style={styles.cameraColumn} />}
+      picture={
+        <LivePicture set={set} accent="crimson">
+          {phase === 'action' && needsTip && set.star && (
+            <Pill label={t('perform.dragTip')} icon={Pointer} small style={styles.tip} />
+          )}
+        </LivePicture>
+      }
+      right={
+        isLandscape && (
+          <View style={styles.side}>
+            <View style={styles.clocks}>
+              <TimeFilmed director={director} />
+              <TimeLeft director={director} />
+            </View>
+            {stopDisc}
+            <NextLineButton director={director} shape="tall" />
+          </View>
+        )
+      }
+    >
+      {isLandscape ? (
+        <CastBar set={set} />
+      ) : (
+        <>
+          <CameraButtons set={set} style={{ height: isShort ? 56 : 76 }} />
+          <Panel style={styles.cast}>
+            <View style={styles.faces}>
+              <CastFaces set={set} size={isShort ? 48 : 60} />
+            </View>
+            <StarActions set={set} size={isShort ? 60 : 64} />
+          </Panel>
+          <NextLineButton director={director} shape="wide" />
+          <Hud style={styles.hud}>
+            <View style={styles.hudEnd}>
+              <TimeFilmed director={director} />
+            </View>
+            {stopDisc}
+            <View style={styles.hudEnd}>
+              <TimeLeft director={director} />
+            </View>
+          </Hud>
+        </>
+      )}
+      {outcome && 'unsaved' in outcome && (
+        <Dialog title={t('perform.unsavedTitle')} onClose={() => void save(outcome.unsaved)}>
+          <Text type="prose" color="soft">
+            {t('perform.unsavedMessage')}
+          </Text>
+          <Button
+            label={t('common.retry')}
+            icon={RotateCw}
+            tone="crimson"
+            size="medium"
+            onPress={() => void save(outcome.unsaved)}
+          />
+          <Button
+            label={t('perform.throwAway')}
+            icon={Trash2}
+            tone="danger"
+            size="medium"
+            onPress={() => setSaved('discarded')}
+          />
+        </Dialog>
+      )}
+    </SetLayout>
+  )
+}
+
+const styles = StyleSheet.create({
+  cameraColumn: { width: 100, flexDirection: 'column' },
+  side: { width: 124, alignItems: 'center', justifyContent: 'space-around', gap: SPACE.s },
+  clocks: { alignItems: 'center' },
+  tip: { position: 'absolute', right: SPACE.s, top: SPACE.s },
+  cast: { padding: 6, paddingBottom: SPACE.m, gap: SPACE.s },
+  faces: { flexDirection: 'row' },
+  hud: { marginVertical: SPACE.l },
+  hudEnd: { flex: 1, alignItems: 'center' },
+})
