@@ -1,6 +1,5 @@
 import { MAX_SCENES } from '@config/limits'
-import en from '@config/locales/en.json'
-import ru from '@config/locales/ru.json'
+import { STRINGS } from '@config/locales'
 import type { Scene } from '@config/types/scene'
 import { EMPTY_PERFORMANCE } from '@modules/performance/performance'
 import { copyScene, type SceneCopy } from '@modules/scene/duplicate'
@@ -23,11 +22,13 @@ function titlesOfOthers(state: RootState, sceneId: string): string[] {
 }
 
 function defaultTitle(state: RootState, sceneId: string): string {
-  const stem = (state.settings.locale === 'ru' ? ru : en).storage.defaultTitle
-  return numberedTitle(stem, titlesOfOthers(state, sceneId))
+  const byLocale: Partial<Record<string, Pick<typeof STRINGS.en, 'storage'>>> = STRINGS
+  const { storage } = byLocale[state.settings.locale] ?? STRINGS.en
+  return numberedTitle(storage.defaultTitle, titlesOfOthers(state, sceneId))
 }
 
-const checkRoomForScene = (): AppThunk<boolean> => (dispatch, getState) => {
+/** At the limit, a notice says so. */
+export const checkRoomForScene = (): AppThunk<boolean> => (dispatch, getState) => {
   const hasRoom = selectScenes(getState()).length < MAX_SCENES
   if (!hasRoom) dispatch(noticeShown({ key: 'rules.scenes', values: { limit: MAX_SCENES } }))
   return hasRoom

@@ -2,8 +2,6 @@ import { expect, test } from '@playwright/test'
 import { FILES_CONTRACT } from '@test/contracts/files'
 import { openStoragePage, STORAGE_ORIGIN } from './support/storagePage'
 
-declare const storage
-
 test.beforeEach(({ page }) => openStoragePage(page))
 
 for (const title of Object.keys(FILES_CONTRACT)) {

@@ -1,25 +1,24 @@
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
 import type { Page } from '@playwright/test'
 import { buildSync } from 'esbuild'
+import { seal } from '@modules/storage/envelope'
+import type { SceneRecord } from '@modules/storage/sceneSchema'
 
 export const STORAGE_ORIGIN = 'http://localhost'
 
-const EXPORTS = `
-  export { createFiles } from '@services/device/files.web'
-  export { createRecords } from '@services/device/records.web'
-  export { createStore } from '@state/store'
-  export { editScene } from '@state/workflows/editing'
-  export { launch } from '@state/workflows/launch'
-  export { flushSaves } from '@state/workflows/saving'
-  export { FILES_CONTRACT } from '@test/contracts/files'
-`
+const PICTURE = path.join(__dirname, '../../../assets/pictures/worlds/treetop-command.jpg')
+
+declare global {
+  const storage: typeof import('./storageCode')
+}
 
 let script: string | undefined
 
 /** Opens an empty page, served by Playwright itself, with the browser's storage code as `storage`. */
 export async function openStoragePage(page: Page, origin = STORAGE_ORIGIN) {
   script ??= buildSync({
-    stdin: { contents: EXPORTS, resolveDir: __dirname },
-    resolveExtensions: ['.ts', '.js', '.json'],
+    entryPoints: [path.join(__dirname, 'storageCode.ts')],
     define: { 'process.env.NODE_ENV': '"production"' },
     globalName: 'storage',
     bundle: true,
@@ -30,4 +29,24 @@ export async function openStoragePage(page: Page, origin = STORAGE_ORIGIN) {
     route.fulfill({ contentType: 'text/html', body })
   )
   await page.goto(`${origin}/storage`)
+}
+
+/** Stores scenes where the app at `origin` will find them, with a picture for each that it shows. */
+export async function storeScenes(page: Page, origin: string, records: SceneRecord[]) {
+  const rows = records.map((record) => [`scenonaut/scene/${record.scene.id}`, seal(record)])
+  const paths = records.flatMap(({ scene, movies }) => [
+    ...(scene.thumbnailPath ? [scene.thumbnailPath] : []),
+    ...movies.flatMap((movie) => [movie.filePath, movie.posterPath]),
+  ])
+  await openStoragePage(page, origin)
+  await page.evaluate(
+    async ({ rows, paths, picture }) => {
+      const [records, files] = [storage.createRecords(), storage.createFiles()]
+      const bytes = Uint8Array.from(picture, (letter) => letter.charCodeAt(0))
+      for (const [key, value] of rows) await records.setItem(key, value)
+      for (const path of paths) await files.write(path, bytes)
+      await records.getAllKeys()
+    },
+    { rows, paths, picture: readFileSync(PICTURE, 'latin1') }
+  )
 }

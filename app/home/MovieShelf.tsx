@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list'
+import Film from 'lucide-react-native/icons/film'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import type { Movie } from '@config/types/movie'
+import { SPACE } from '@constants/theme'
+import { MovieCard } from './MovieCard'
+import { SectionHeading } from './SectionHeading'
+
+const POSTER_HEIGHT = 76
+const TITLE_ROOM = 30
+
+interface MovieShelfProps {
+  movies: Movie[]
+}
+
+export function MovieShelf({ movies }: MovieShelfProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View style={styles.shelf}>
+      <SectionHeading
+        icon={Film}
+        title={t('home.movies')}
+        count={t('home.movieCount', { count: movies.length })}
+      />
+      <View style={styles.row}>
+        <FlashList
+          // A new movie starts the shelf afresh, so that it is the one in view.
+          key={movies[0].id}
+          horizontal
+          data={movies}
+          keyExtractor={({ id }) => id}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.posters}
+          renderItem={({ item }) => <MovieCard movie={item} posterHeight={POSTER_HEIGHT} />}
+        />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  shelf: { paddingTop: SPACE.xs },
+  row: { height: POSTER_HEIGHT + TITLE_ROOM },
+  posters: { paddingHorizontal: SPACE.s },
+})

@@ -1,0 +1,89 @@
+import Award from 'lucide-react-native/icons/award'
+import Check from 'lucide-react-native/icons/check'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedRef } from 'react-native-reanimated'
+import { Button } from '@components/ui/Button'
+import { Panel } from '@components/ui/Panel'
+import { Screen, ScreenHeader } from '@components/ui/Screen'
+import { Segmented } from '@components/ui/Segmented'
+import { SPACE } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
+import type { TitlePart } from '@modules/titles/roll'
+import { CrawlFields } from './CrawlFields'
+import { CreditFields } from './CreditFields'
+import { PartSwitch } from './PartSwitch'
+import { useTitleForm } from './TitleForm'
+import { TitlePreview } from './TitlePreview'
+
+const PARTS = [
+  { value: 'crawl', icon: ScrollText },
+  { value: 'credits', icon: Award },
+] as const
+
+interface TitleDeskProps {
+  isReadOnly: boolean
+}
+
+/** In portrait the preview scrolls away with the form, which leaves the fields room above a keyboard. */
+export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
+  const { t } = useTranslation()
+  const { isLandscape } = useLayout()
+  const { submitForm } = useTitleForm()
+  const [part, setPart] = useState<TitlePart>('crawl')
+  const scrollRef = useAnimatedRef<Animated.ScrollView>()
+
+  const overview = (
+    <>
+      <Segmented<TitlePart>
+        label={t('titleEditor.title')}
+        options={PARTS.map((option) => ({ ...option, label: t(`titleEditor.${option.value}`) }))}
+        value={part}
+        onChange={setPart}
+      />
+      <TitlePreview part={part} />
+    </>
+  )
+
+  return (
+    <Screen style={isLandscape && styles.sideBySide}>
+      <View style={isLandscape && styles.side}>
+        <ScreenHeader
+          title={t('titleEditor.title')}
+          action={
+            <Button label={t('common.done')} icon={Check} tone="crimson" onPress={submitForm} />
+          }
+        />
+        {isLandscape && overview}
+      </View>
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {!isLandscape && overview}
+        <Panel style={styles.form}>
+          <PartSwitch part={part} isReadOnly={isReadOnly} />
+          {part === 'crawl' ? (
+            <CrawlFields isReadOnly={isReadOnly} />
+          ) : (
+            <CreditFields isReadOnly={isReadOnly} scrollRef={scrollRef} />
+          )}
+        </Panel>
+      </Animated.ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  side: { flex: 1, gap: SPACE.m },
+  // It reaches past the gutter, so that it doesn't clip the panel's glow.
+  scroll: { flex: 1, margin: -SPACE.m, marginTop: -SPACE.xs },
+  content: { flexGrow: 1, gap: SPACE.m, padding: SPACE.m, paddingTop: SPACE.xs },
+  form: { flexGrow: 1, gap: SPACE.s, paddingTop: SPACE.xs },
+})

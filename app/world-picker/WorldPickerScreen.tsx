@@ -1,0 +1,55 @@
+import { type ReactElement, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Screen } from '@components/ui/Screen'
+import { WORLDS } from '@config/catalog/worlds'
+import type { World } from '@config/types/content'
+import { SPACE } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
+import { useAppDispatch, useAppSelector } from '@hooks/useStore'
+import { selectOwnedPackIds } from '@state/selectors'
+import { createScene } from '@state/workflows/scenes'
+import type { ScreenProps } from '../navigation/routes'
+import { WorldCard } from './WorldCard'
+
+export function WorldPickerScreen({ navigation }: ScreenProps<'WorldPicker'>): ReactElement {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const ownedPackIds = useAppSelector(selectOwnedPackIds)
+  const columns = useLayout().isLandscape ? 3 : 2
+  const hasMadeScene = useRef(false)
+
+  const isLocked = (world: World): boolean => !ownedPackIds.includes(world.packId)
+  const worlds = [...WORLDS.all.filter((world) => !isLocked(world)), ...WORLDS.all.filter(isLocked)]
+  const rows = Array.from({ length: Math.ceil(worlds.length / columns) }, (_, row) =>
+    worlds.slice(row * columns, (row + 1) * columns)
+  )
+
+  function handlePick(world: World): void {
+    if (hasMadeScene.current || !navigation.isFocused()) return
+    if (isLocked(world)) return navigation.navigate('PackDetail', { packId: world.packId })
+    const sceneId = dispatch(createScene(world.id))
+    if (!sceneId) return
+    hasMadeScene.current = true
+    navigation.replace('Editor', { sceneId })
+  }
+
+  return (
+    <Screen title={t('worldPicker.title')}>
+      {rows.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map((world) => (
+            <WorldCard
+              key={world.id}
+              world={world}
+              isLocked={isLocked(world)}
+              onPress={() => handlePick(world)}
+            />
+          ))}
+        </View>
+      ))}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row', gap: SPACE.m } })

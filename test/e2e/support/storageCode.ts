@@ -1,0 +1,7 @@
+export { createFiles } from '@services/device/files.web'
+export { createRecords } from '@services/device/records.web'
+export { createStore } from '@state/store'
+export { editScene } from '@state/workflows/editing'
+export { launch } from '@state/workflows/launch'
+export { flushSaves } from '@state/workflows/saving'
+export { FILES_CONTRACT } from '@test/contracts/files'
