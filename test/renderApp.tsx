@@ -43,3 +43,20 @@ export async function press(name, role = 'button') {
 export async function setAppState(state) {
   await act(async () => AppState.emit(state))
 }
+
+/** Jest lays nothing out, so this gives a size to every view that asks, and to those that then appear. */
+export async function layOut(size = { width: 390, height: 219 }) {
+  const told = new Set()
+  for (;;) {
+    const asking = screen.UNSAFE_root.findAll(
+      (node) => node.type === 'View' && node.props.onLayout && !told.has(node)
+    )
+    if (asking.length === 0) return
+    await act(async () => {
+      for (const view of asking) {
+        told.add(view)
+        view.props.onLayout({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...size } } })
+      }
+    })
+  }
+}

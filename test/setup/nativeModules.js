@@ -9,4 +9,6 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock')
 )
 
+jest.mock('expo-gl', () => require('../doubles/expoGl'))
+
 require('react-native-reanimated').setUpTests()

@@ -41,7 +41,7 @@ export function LivePicture({ set, accent, children }: LivePictureProps): ReactE
   useWakeWhilePaused(set)
 
   function picture(): StagePicture {
-    director.send({ type: 'tick' })
+    if (phase === 'action') director.send({ type: 'tick' })
     return { frame: engine.frameAt(director.actionMs()), ringedIds: star && [star.mark.id] }
   }
 
