@@ -1,6 +1,9 @@
+const path = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
 config.resolver.assetExts.push('glb')
+// The app's source is the workspace root, which Metro doesn't watch by itself.
+config.watchFolders = [path.join(__dirname, '..')]
 
 module.exports = config
