@@ -13,6 +13,8 @@ interface SheetProps {
   title: string
   /** A face, a picture or an icon before the title. */
   leading?: ReactNode
+  /** A bubble that floats at the top edge, and moves nothing. */
+  tip?: ReactNode
   onClose(): void
   children: ReactNode
 }
@@ -20,6 +22,7 @@ interface SheetProps {
 function Window({
   title,
   leading,
+  tip,
   onClose,
   isDocked,
   children,
@@ -50,6 +53,7 @@ function Window({
         >
           {children}
         </ScrollView>
+        {tip ? <View style={[styles.tip, !isDocked && styles.overlapping]}>{tip}</View> : null}
       </Panel>
     </Overlay>
   )
@@ -93,5 +97,15 @@ const styles = StyleSheet.create({
     borderColor: COLORS.track,
   },
   title: { flex: 1 },
+  tip: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '100%',
+    alignItems: 'center',
+    padding: SPACE.l,
+    pointerEvents: 'none',
+  },
+  overlapping: { transform: [{ translateY: 36 }] },
   content: { padding: SPACE.l, paddingTop: SPACE.m, gap: SPACE.m },
 })

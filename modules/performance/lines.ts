@@ -4,6 +4,7 @@ import type { SpokenLine } from '@config/types/frame'
 import type { Locale } from '@config/types/locale'
 import type { Take } from '@config/types/performance'
 import type { DialogueCue, Scene, VoiceClip } from '@config/types/scene'
+import type { Line } from '@modules/scene/dialogue'
 
 const FIRST_LINE_MS = 800
 const PAUSE_BETWEEN_LINES_MS = 450
@@ -19,20 +20,16 @@ export interface ScheduledLine extends SpokenLine {
 
 const SILENCE: CueSound = { durationMs: 0, envelope: '' }
 
-function clipOf(scene: Scene, cue: DialogueCue): VoiceClip | undefined {
+export function clipOf(scene: Scene, cue: Line): VoiceClip | undefined {
   return scene.clips.find(({ id }) => id === cue.voiceClipId)
 }
 
-export function cueSound(scene: Scene, cue: DialogueCue, locale: Locale): CueSound {
+export function cueSound(scene: Scene, cue: Line, locale: Locale): CueSound {
   return cue.filmLineId ? filmLineAudio(cue.filmLineId, locale) : (clipOf(scene, cue) ?? SILENCE)
 }
 
 /** A film line's words, or what was typed for a recording. */
-export function cueWords(
-  scene: Scene,
-  cue: DialogueCue,
-  translate: (key: string) => string
-): string {
+export function cueWords(scene: Scene, cue: Line, translate: (key: string) => string): string {
   if (cue.filmLineId) return translate(FILM_LINES.get(cue.filmLineId).textKey)
   return clipOf(scene, cue)?.caption ?? ''
 }
@@ -68,9 +65,9 @@ export function scheduleLines({ scene, performance, locale }: Take): ScheduledLi
   return lines
 }
 
-export function lineAt<Line extends SpokenLine>(
-  lines: readonly Line[],
+export function lineAt<Spoken extends SpokenLine>(
+  lines: readonly Spoken[],
   ms: number
-): Line | undefined {
+): Spoken | undefined {
   return lines.find(({ startMs, endMs }) => startMs <= ms && ms < endMs)
 }

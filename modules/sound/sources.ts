@@ -2,7 +2,9 @@ import { filmLineAudio } from '@config/catalog/filmLines'
 import { TRACKS } from '@config/catalog/tracks'
 import type { AssetPath } from '@config/types/content'
 import type { Locale } from '@config/types/locale'
-import type { DialogueCue, Scene, VoiceClip, VoiceFilter } from '@config/types/scene'
+import type { Scene, VoiceClip, VoiceFilter } from '@config/types/scene'
+import { clipOf } from '@modules/performance/lines'
+import type { Line } from '@modules/scene/dialogue'
 import type { Recording } from './wav'
 
 export type Bus = 'music' | 'speech' | 'effects'
@@ -40,8 +42,8 @@ export function clipSource({
   return { kind: 'clip', path: filePath, filter }
 }
 
-export function lineSource(scene: Scene, cue: DialogueCue, locale: Locale): SoundSource | null {
+export function lineSource(scene: Scene, cue: Line, locale: Locale): SoundSource | null {
   if (cue.filmLineId) return assetSource(filmLineAudio(cue.filmLineId, locale).audioPath)
-  const clip = scene.clips.find(({ id }) => id === cue.voiceClipId)
+  const clip = clipOf(scene, cue)
   return clip ? clipSource(clip) : null
 }

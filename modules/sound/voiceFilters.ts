@@ -24,7 +24,7 @@ const RECIPES: Record<VoiceFilter, Recipe> = {
 
   *villain(samples, sampleRate) {
     const voice = yield* lowerPitch(samples, sampleRate, VILLAIN_PITCH)
-    yield* butterworth(voice, sampleRate, { pass: 'low', hz: 3500, order: 6 })
+    yield* butterworth(voice, sampleRate, { pass: 'low', hz: 4000, order: 8 })
     yield* addBreathing(voice, sampleRate)
     yield* normalise(voice, PEAK, 1.1)
     return voice
@@ -33,12 +33,12 @@ const RECIPES: Record<VoiceFilter, Recipe> = {
   *pilot(samples, sampleRate) {
     const voice = samples.slice()
     yield* butterworth(voice, sampleRate, { pass: 'high', hz: 200, order: 2 })
-    yield* distort(voice, 1)
+    yield* distort(voice, 0.7)
     // Distortion makes new tones above and below the band, so the band is cut after it.
     yield* butterworth(voice, sampleRate, RADIO_LOW_CUT)
     yield* butterworth(voice, sampleRate, { pass: 'low', hz: 3000, order: 2 })
     yield* butterworth(voice, sampleRate, RADIO_HIGH_CUT)
-    yield* normalise(voice, PEAK, 1.8)
+    yield* normalise(voice, PEAK, 2.4)
     return voice
   },
 

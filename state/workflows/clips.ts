@@ -1,5 +1,4 @@
 import type { VoiceClip, VoiceFilter } from '@config/types/scene'
-import { MAX_CUES } from '@config/limits'
 import { addClip, addCue, voiceLine } from '@modules/scene/dialogue'
 import { durationOf } from '@modules/sound/clip'
 import { loudnessEnvelope } from '@modules/sound/envelope'
@@ -15,8 +14,8 @@ interface NewClip {
 }
 
 /**
- * Keeps a recording and gives it to its speaker as their next line, in one step of Undo. In a scene
- * with no room for a line it is only kept. Resolves to false, with a notice, if it wasn't saved.
+ * Keeps a recording and gives it to its speaker as their next line, in one step of Undo.
+ * Resolves to false, with a notice, if it wasn't saved.
  */
 export const saveClip =
   (sceneId: string, { recording, filter, placementId }: NewClip): AppThunk<Promise<boolean>> =>
@@ -34,10 +33,8 @@ export const saveClip =
       createdAt: new Date().toISOString(),
     }
     return dispatch(
-      editScene(sceneId, (scene) => {
-        const withClip = addClip(scene, clip)
-        if (scene.cues.length >= MAX_CUES) return withClip
-        return addCue(withClip, system.newId(), placementId, voiceLine(clip.id))
-      })
+      editScene(sceneId, (scene) =>
+        addCue(addClip(scene, clip), system.newId(), placementId, voiceLine(clip.id))
+      )
     )
   }
