@@ -14,6 +14,7 @@ function freshPhone() {
     /** Set while the permission prompt shows. */
     answerPrompt: null as ((answer: Permission) => void) | null,
     hasMicrophone: true,
+    streamStarts: Promise.resolve(),
     isOnCall: false,
     /** The iOS silent switch, or Android's ringer set to vibrate. */
     isRingerOff: false,
@@ -117,7 +118,7 @@ class AudioPlayer extends SharedObject {
 
 class AudioStream extends SharedObject {
   async start() {
-    await Promise.resolve()
+    await phone.streamStarts
     if (phone.permission !== 'granted') throw new Error('Recording permission has not been granted')
     phone.isRecordOnly = isIos
     if (!phone.hasMicrophone) throw new Error('Failed to start the audio stream')
