@@ -16,6 +16,8 @@ import { moveWalker } from './walking'
 
 const TALK_EASE_MS = 250
 const WIDEST_GLANCE = 0.9
+/** Like a stage actor, a figure in profile turns its face this far out to the audience. */
+const CHEAT_OUT = 0.5
 
 function figureOnMark(member: CastMember, index: number): Figure {
   const { x, y, z, rotY, startsOffstage } = member.mark
@@ -77,7 +79,8 @@ function followThrough(figure: Figure, before: Figure, speaker: Figure | undefin
   figure.talk = approach(figure.talk, Number(figure === speaker), TICK_MS / TALK_EASE_MS)
   const listens = speaker && speaker !== figure && speaker.onstage && !figure.down
   const turn = listens ? turnBetween(figure.rotY, bearing(figure, speaker)) : 0
-  figure.lookYaw = ease(figure.lookYaw, clamp(turn, -WIDEST_GLANCE, WIDEST_GLANCE), 0.13)
+  const cheat = figure.speed > 0 || figure.down ? 0 : -CHEAT_OUT * Math.sin(figure.rotY + turn) ** 3
+  figure.lookYaw = ease(figure.lookYaw, clamp(turn + cheat, -WIDEST_GLANCE, WIDEST_GLANCE), 0.13)
 }
 
 /** The next tick. It reads no event later than its own start, which is what keeps the past fixed. */
