@@ -1,5 +1,6 @@
 import { type ComponentType, lazy } from 'react'
 import { HomeScreen } from '../home/HomeScreen'
+import { ReviewScreen } from '../review/ReviewScreen'
 import { TitleEditorScreen } from '../title-editor/TitleEditorScreen'
 import { WorldPickerScreen } from '../world-picker/WorldPickerScreen'
 import type { Routes, ScreenProps } from './routes'
@@ -9,6 +10,7 @@ export const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>
   Home: HomeScreen,
   WorldPicker: WorldPickerScreen,
   TitleEditor: TitleEditorScreen,
+  Review: ReviewScreen,
   Perform: lazy(async () => ({
     default: (await import('../perform/PerformScreen')).PerformScreen,
   })),

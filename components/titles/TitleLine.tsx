@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, Text } from 'react-native'
+import { FONTS } from '@constants/theme'
 import type { RollLine } from '@modules/titles/roll'
-
-const FONTS = { display: 'Rubik_800ExtraBold_Italic', label: 'Nunito_800ExtraBold' }
 
 interface TitleLineProps {
   line: RollLine

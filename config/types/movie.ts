@@ -18,6 +18,8 @@ export interface Movie {
   /** A frame of the movie, written together with it. */
   posterPath: string
   durationMs: number
+  /** Known once it is ready. A file of any other size has been damaged. */
+  sizeBytes?: number
   state: 'rendering' | 'ready' | 'failed'
   failure: RenderFailure | null
   /** The secret that deletes the upload. */

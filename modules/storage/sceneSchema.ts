@@ -116,6 +116,7 @@ const movie = z.object({
   filePath: path,
   takePath: path,
   posterPath: path,
+  sizeBytes: z.number().optional(),
   durationMs: z.number().nonnegative(),
   state: z.enum(['rendering', 'ready', 'failed']),
   failure: z.enum(RENDER_FAILURES).nullable(),

@@ -1,4 +1,5 @@
 import { MOVIE_SIZE } from '@config/movieFormat'
+import { COLORS } from '@constants/theme'
 import { type Lettering, textWidth, wrapEvenly } from './lettering'
 import type { RollLine } from './roll'
 
@@ -9,9 +10,9 @@ export interface CaptionLayout {
   plate: { left: number; top: number; width: number; height: number }
 }
 
-export const CAPTION_PLATE = { color: 'rgba(10, 14, 42, 0.8)', radius: 20 }
+export const CAPTION_PLATE = { color: `${COLORS.ink}CC`, radius: 20 }
 
-const WORDS: Lettering = { font: 'label', size: 42, lineHeight: 56, color: '#FFFFFF' }
+const WORDS: Lettering = { font: 'label', size: 42, lineHeight: 56, color: COLORS.white }
 const MAX_WIDTH = 1080
 const PADDING = { across: 28, down: 10 }
 const BOTTOM_MARGIN = 32

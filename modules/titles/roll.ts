@@ -1,5 +1,6 @@
 import { MOVIE_SIZE } from '@config/movieFormat'
 import type { Crawl } from '@config/types/scene'
+import { COLORS } from '@constants/theme'
 import { type Lettering, wrapEvenly, wrapText } from './lettering'
 import { crawlDurationMs, creditsDurationMs, shownCredits, type Titles } from './timing'
 
@@ -32,13 +33,11 @@ export interface Roll {
 
 export const ROLL_WIDTH = 1160
 
-const SOFT = '#C8D1FA'
-const BRASS = '#FFD25E'
-const EPISODE: Lettering = { font: 'label', size: 72, lineHeight: 100, color: SOFT }
-const HEADING: Lettering = { font: 'display', size: 128, lineHeight: 156, color: BRASS }
-const BODY: Lettering = { font: 'label', size: 78, lineHeight: 106, color: '#FFFFFF' }
-const ROLE: Lettering = { font: 'label', size: 44, lineHeight: 60, color: SOFT }
-const NAME: Lettering = { font: 'display', size: 76, lineHeight: 96, color: BRASS }
+const EPISODE: Lettering = { font: 'label', size: 72, lineHeight: 100, color: COLORS.soft }
+const HEADING: Lettering = { font: 'display', size: 128, lineHeight: 156, color: COLORS.brass }
+const BODY: Lettering = { font: 'label', size: 78, lineHeight: 106, color: COLORS.white }
+const ROLE: Lettering = { font: 'label', size: 44, lineHeight: 60, color: COLORS.soft }
+const NAME: Lettering = { font: 'display', size: 76, lineHeight: 96, color: COLORS.brass }
 
 /** Lines of one style, and the gap below them. */
 type Block = [texts: string[], lettering: Lettering, gap: number]

@@ -1,5 +1,6 @@
 import type { WebGLRenderer } from 'three'
 import { MOVIE_SIZE } from '@config/movieFormat'
+import { COLORS } from '@constants/theme'
 import { clamp, lerp } from '@modules/math/scalar'
 import type { Layers } from '@modules/rendering/plan'
 import { CAPTION_PLATE, type CaptionLayout, layOutCaption } from '@modules/titles/caption'
@@ -10,7 +11,6 @@ import type { Titles } from '@modules/titles/timing'
 import { type Card, createCardLayer, paintCard } from './cards'
 import { cssFont } from './fonts'
 
-const DARK = '#0A0E2A'
 /** Room round a line for italics, accents and emoji that lean out of it. */
 const OVERHANG = 32
 
@@ -35,7 +35,7 @@ function paintSky(pen: CanvasRenderingContext2D): void {
 }
 
 function paintDark(pen: CanvasRenderingContext2D): void {
-  pen.fillStyle = DARK
+  pen.fillStyle = COLORS.ink
   pen.fillRect(0, 0, MOVIE_SIZE.width, MOVIE_SIZE.height)
 }
 

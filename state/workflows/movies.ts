@@ -63,8 +63,8 @@ export const loadTake =
     return (movie && (await readSealed(files, movie.takePath, takeSchema)).data) ?? null
   }
 
-export const finishMovie = (movieId: string): AppThunk<Promise<void>> =>
-  changeMovie(movieId, { state: 'ready', failure: null })
+export const finishMovie = (movieId: string, sizeBytes?: number): AppThunk<Promise<void>> =>
+  changeMovie(movieId, { state: 'ready', failure: null, sizeBytes })
 
 export const failMovie = (movieId: string, failure: RenderFailure): AppThunk<Promise<void>> =>
   changeMovie(movieId, { state: 'failed', failure })

@@ -10,5 +10,7 @@ jest.mock('@react-native-community/netinfo', () =>
 )
 
 jest.mock('expo-gl', () => require('../doubles/expoGl'))
+jest.mock('expo-video', () => require('../doubles/expoVideo'))
+jest.mock('react-native-webview', () => require('../doubles/webView'))
 
 require('react-native-reanimated').setUpTests()

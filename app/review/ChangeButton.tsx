@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native'
+import Scissors from 'lucide-react-native/icons/scissors'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { StyleProp, ViewStyle } from 'react-native'
+import { Button } from '@components/ui/Button'
+import type { Movie } from '@config/types/movie'
+import { useAppDispatch } from '@hooks/useStore'
+import { noticeShown } from '@state/slices/noticeSlice'
+import { keepMoves } from '@state/workflows/moves'
+import { loadTake } from '@state/workflows/movies'
+import type { ScreenProps } from '../navigation/routes'
+
+interface ChangeButtonProps {
+  movie: Movie
+  style?: StyleProp<ViewStyle>
+}
+
+/** Makes the movie's moves its scene's kept moves, and opens them in Play. */
+export function ChangeButton({ movie: { id, sceneId }, style }: ChangeButtonProps): ReactElement {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation<ScreenProps<'Review'>['navigation']>()
+  const [isBusy, setIsBusy] = useState(false)
+
+  async function handlePress(): Promise<void> {
+    setIsBusy(true)
+    const take = await dispatch(loadTake(id))
+    if (!take) dispatch(noticeShown({ key: 'review.movesLost' }))
+    if (take && (await dispatch(keepMoves(sceneId, take.performance)))) {
+      navigation.replace('Perform', { sceneId, mode: 'play' })
+    } else {
+      setIsBusy(false)
+    }
+  }
+
+  return (
+    <Button
+      label={t('review.ready.change')}
+      icon={Scissors}
+      size="medium"
+      stacked
+      busy={isBusy}
+      onPress={handlePress}
+      style={style}
+    />
+  )
+}

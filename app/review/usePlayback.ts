@@ -1,0 +1,49 @@
+import { useEventListener } from 'expo'
+import { useVideoPlayer, type VideoPlayer } from 'expo-video'
+import { useEffect, useRef, useState } from 'react'
+import type { Movie } from '@config/types/movie'
+import { useServices } from '@context/ServicesContext'
+import { useFileUri } from '@hooks/useFileUri'
+import { useIsForeground } from '@hooks/useIsForeground'
+import { useIsMuted } from '@hooks/useIsMuted'
+
+interface Playback {
+  player: VideoPlayer
+  isUnplayable: boolean
+}
+
+/** Opens a movie and plays it once. It pauses whenever it can't be seen. */
+export function usePlayback({ filePath, sizeBytes }: Movie, isFocused: boolean): Playback {
+  const { files } = useServices()
+  const { uri, isMissing } = useFileUri(filePath)
+  const player = useVideoPlayer(uri)
+  const isSeen = useIsForeground() && isFocused
+  const isMuted = useIsMuted() === true
+  const [isDamaged, setIsDamaged] = useState(false)
+  const hasStarted = useRef(false)
+
+  // The index comes first, so a file that is cut off would open and play as far as the cut.
+  useEffect(() => {
+    if (sizeBytes === undefined) return
+    void files
+      .size(filePath)
+      .catch(() => null)
+      .then((size) => size !== sizeBytes && setIsDamaged(true))
+  }, [files, filePath, sizeBytes])
+
+  // On iOS a video ignores the silent switch unless it is told.
+  useEffect(() => void Object.assign(player, { muted: isMuted }), [player, isMuted])
+
+  useEffect(() => {
+    if (!isSeen) player.pause()
+  }, [player, isSeen])
+
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') setIsDamaged(true)
+    if (status !== 'readyToPlay' || hasStarted.current) return
+    hasStarted.current = true
+    if (isSeen) player.play()
+  })
+
+  return { player, isUnplayable: isMissing || isDamaged }
+}
