@@ -20,6 +20,8 @@ const STALE_SHOT_MS = 4000
 const SPEECH_LEAD_MS = 200
 /** Another camera must be this much better to be worth a cut. */
 const WORTH_A_CUT = 1.1
+/** A camera that follows someone else may pan away at any moment. */
+const BY_CHANCE = 0.1
 const SAFE_AREA = 0.88
 const FACE_HEIGHT = 1.3
 const TURNED_AWAY = 2.1
@@ -88,7 +90,12 @@ export function chooseCamera(engine: Engine, ms: number): CameraSlot {
     const camera = engine.cameraAt(ms, slot)
     return figures.map((figure) => prominence(camera, figure))
   }
-  const score = (slot: CameraSlot): number => Math.min(...shows(slot, attention))
+  const score = (slot: CameraSlot): number => {
+    const { targetPlacementId } = scene.cameras[slot - 1]
+    const followsAnother =
+      targetPlacementId && !attention.some(({ id }) => id === targetPlacementId)
+    return Math.min(...shows(slot, attention)) * (followsAnother ? BY_CHANCE : 1)
+  }
   const speakerIsLost = frame.speech !== null && score(current) === 0
   if (heldMs < SHORTEST_SHOT_MS || (lineIsNear && !speakerIsLost)) return current
 

@@ -1,5 +1,6 @@
 import { ACTION_SHEETS } from './sheets/actions'
 import { drawCast, drawLineUps, drawSilhouettes } from './sheets/cast'
+import { drawStories } from './sheets/stories'
 import { drawWorldRings, drawWorlds } from './sheets/worlds'
 import { runPictureJobs } from './studio/darkroom'
 
@@ -9,5 +10,6 @@ void runPictureJobs({
   cast: drawCast,
   silhouettes: drawSilhouettes,
   'line-ups': drawLineUps,
+  stories: drawStories,
   ...ACTION_SHEETS,
 })
