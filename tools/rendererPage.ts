@@ -11,7 +11,6 @@ export async function bundleRendererPage(): Promise<string> {
     bundle: true,
     minify: true,
     write: false,
-    loader: { '.ttf': 'binary' },
     // The first versions that have a video encoder.
     target: ['chrome94', 'safari16.4'],
   })

@@ -1,5 +1,5 @@
-/** The renderer page's build puts such a file's bytes into the page. */
-declare module '*.ttf?bytes' {
+/** The renderer imports its fonts `with { type: 'bytes' }`, which puts them into its page. */
+declare module '*.ttf' {
   const bytes: Uint8Array<ArrayBuffer>
   export default bytes
 }

@@ -1,5 +1,5 @@
-import label from '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf?bytes'
-import display from '@expo-google-fonts/rubik/800ExtraBold_Italic/Rubik_800ExtraBold_Italic.ttf?bytes'
+import label from '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf' with { type: 'bytes' }
+import display from '@expo-google-fonts/rubik/800ExtraBold_Italic/Rubik_800ExtraBold_Italic.ttf' with { type: 'bytes' }
 import type { Lettering, TitleFont } from '@modules/titles/lettering'
 
 const FONT_FILES: Record<TitleFont, Uint8Array<ArrayBuffer>> = { display, label }

@@ -52,10 +52,11 @@ function fxaa(renderer: WebGLRenderer, stage: Stage): PaintStage {
 
 export const STAGE_PAINTERS: Record<Smoothing, typeof fxaa> = { multisample, fxaa }
 
+const SOFTWARE_GL = /SwiftShader|llvmpipe|Basic Render/
+
 export function bestSmoothing(): Smoothing {
-  const probe = document
-    .createElement('canvas')
-    .getContext('webgl2', { failIfMajorPerformanceCaveat: true })
-  probe?.getExtension('WEBGL_lose_context')?.loseContext()
-  return probe ? 'multisample' : 'fxaa'
+  const probe = document.createElement('canvas').getContext('webgl2')
+  const names = probe?.getExtension('WEBGL_debug_renderer_info')
+  const isSoftware = names && SOFTWARE_GL.test(probe?.getParameter(names.UNMASKED_RENDERER_WEBGL))
+  return isSoftware ? 'fxaa' : 'multisample'
 }

@@ -84,6 +84,6 @@ export async function openUnmadeMovie(page, origin, take) {
     [movie.takePath, seal(take)]
   )
   await page.goto('/')
-  await page.getByRole('button', { name: /movie/i }).filter({ hasText: scene.title }).click()
+  await page.getByRole('button', { name: new RegExp(`(movie|фильм): ${scene.title}`) }).click()
   await expect(button(page, 'Retry')).toBeVisible()
 }
