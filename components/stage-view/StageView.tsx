@@ -100,7 +100,13 @@ export function StageView({
           />
         </StageCanvas>
       </ErrorBoundary>
-      {status !== 'ready' && <StageStatus hasFailed={status === 'failed'} onRetry={handleRetry} />}
+      {status !== 'ready' && (
+        <StageStatus
+          worldId={scene.worldId}
+          hasFailed={status === 'failed'}
+          onRetry={handleRetry}
+        />
+      )}
     </View>
   )
 }

@@ -13,6 +13,8 @@ import { wave } from './rhythm'
 import { addSpeech } from './speech'
 
 const WIDEST_HAIR_TURN = 0.4
+/** Actors in profile turn their faces this far towards the audience. */
+const CHEAT_OUT = 0.32
 
 function addWind(pose: Pose, { wake, turnRate, flight, seed }: FigureFrame, timeMs: number): void {
   const gust = clamp(wake.z * 0.26 - wake.y * 0.22, -0.1, 0.85)
@@ -65,6 +67,7 @@ export function poseCharacter(
   addFlight(pose, figure, timeMs)
   addSpeech(pose, figure, grip, timeMs)
   addGestures(pose, figure, grip, true, earlierMs)
+  pose.head.y -= CHEAT_OUT * Math.sin(figure.rotY) ** 3
   addWind(pose, figure, timeMs)
   if (figure.fallen > 0) addFall(pose, figure, timeMs)
   pose.tumble.y += spinOf(figure, earlierMs)

@@ -28,7 +28,7 @@ function placeFoot(
   const carried =
     -reach * Math.cos(lifted * Math.PI) - lerp(0.04, 0.13, run) * Math.sin(lifted * TAU)
   const arc = Math.sin(lifted * Math.PI)
-  pull(foot, side * 0.125, arc * lerp(0.1, 0.25, run), lifted === 0 ? planted : carried, share)
+  pull(foot, side * 0.125, arc * lerp(0.1, 0.18, run), lifted === 0 ? planted : carried, share)
   return (Math.sin(lifted * TAU) * lerp(0.5, 0.8, run) + arc * run * 0.4) * share
 }
 
@@ -57,7 +57,7 @@ export function addGait(pose: Pose, figure: FigureFrame, grip: Grip): void {
   const onLeft = Math.cos(cycle * TAU)
   const leftBack = Math.sin(cycle * TAU)
   const bank = clamp(figure.turnRate * speed * -0.025, -0.22, 0.22)
-  const height = lerp(-0.043 + overFoot * 0.024, -0.015 - overFoot * 0.065, run)
+  const height = lerp(-0.043 + overFoot * 0.024, -0.04 - overFoot * 0.055, run)
   pose.stretch *= 1 - share
   pull(pose.hipsShift, onLeft * lerp(0.022, 0.01, run), height, run * 0.02, share)
   pull(pose.hips, lerp(0.03, 0.28, run), leftBack * 0.14, bank, share)

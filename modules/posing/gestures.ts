@@ -11,8 +11,9 @@ import type { Pose } from './pose'
 
 /** The last of the swings turns a full circle on its way in. */
 const SPINNING_SWING = 2
-/** Actors in profile turn their faces a little towards the audience. */
-const CHEAT_OUT = 0.35
+
+/** A shooter shrugs off this much of a flinch, or a gunfight would be all thrashing. */
+const STEADY_AIM = 0.7
 
 function clipFor({ kind, variant }: GestureFrame, grip: Grip, hasFists: boolean): Clip {
   if (kind === 'fire') return SHOTS[grip]
@@ -32,14 +33,16 @@ export function addGestures(
   const { gestures } = figure
   if (gestures.length === 0) return
   const standing = smoothstep(WALK_SPEED, 0, figure.speed / figure.scale) * (1 - figure.flight)
+  let aiming = 0
   for (let index = 0; index < gestures.length; index++) {
     const gesture = gestures[index]
     const ageMs = gesture.ageMs - earlierMs
     if (ageMs <= 0) continue
     const clip = clipFor(gesture, grip, hasFists)
-    const share = smoothstep(GESTURE_MS[gesture.kind], clip[clip.length - 1].at, ageMs)
+    let share = smoothstep(GESTURE_MS[gesture.kind], clip[clip.length - 1].at, ageMs)
+    if (gesture.kind === 'fire') aiming = smoothstep(GESTURE_MS.fire, GESTURE_MS.fire - 120, ageMs)
+    if (gesture.kind === 'flinch') share *= 1 - STEADY_AIM * aiming
     playClip(pose, clip, ageMs, share, share * standing)
-    pose.head.y -= CHEAT_OUT * Math.sin(figure.rotY) * share * smoothstep(0, clip[0].at, ageMs)
   }
 }
 

@@ -18,6 +18,8 @@ const pivot = (name: keyof typeof BODY_PIVOTS, side = 1): Vector3 => {
 export const HIPS = pivot('hips')
 const CHEST = pivot('chest')
 const CLASH = new Vector3(0, CLASH_POINT.height, CLASH_POINT.ahead)
+const HELD_OUT = new Vector3(0.86, 0, 0.5)
+const ELBOW_WHEN_HELD_OUT = new Vector3(0.42, -0.55, -0.72)
 const BARREL_UP = new Matrix4().makeRotationX(-Math.PI / 2)
 
 const root = new Vector3()
@@ -27,6 +29,17 @@ const pointing = new Vector3()
 const wanted = new Vector3()
 const steer = new Quaternion()
 const turn = new Matrix4()
+
+/**
+ * Carries the elbow of an arm held out along the shortest arc to where the arm points, so that it
+ * can't flip over. Above a hand on the hip, it also sticks out.
+ */
+function aimElbow(elbow: Vector3, hand: Vec3, sign: number): void {
+  pointing.set(hand.x * sign, hand.y, hand.z).normalize()
+  const carried = ELBOW_WHEN_HELD_OUT.dot(pointing) / (1 + HELD_OUT.dot(pointing))
+  elbow.addVectors(HELD_OUT, pointing).multiplyScalar(-carried).add(ELBOW_WHEN_HELD_OUT)
+  elbow.x = (elbow.x + 1.6 * Math.min(0, pointing.y) ** 4) * sign
+}
 
 /** The arm and leg of one side. Each matrix takes the T-pose to the pose. */
 class Side {
@@ -65,8 +78,7 @@ class Side {
 
   poseArm(chest: Matrix4, hand: Vec3): void {
     root.copy(this.armLimb.root).applyMatrix4(chest)
-    // The elbow points out and back from a low hand, and down from a raised one.
-    pole.set(this.sign * (0.35 - hand.y * 1.6) - hand.x * 1.2, -0.45 - hand.y * 1.4, -0.45)
+    aimElbow(pole, hand, this.sign)
     reachFor(this.armLimb, root, this.fist.addVectors(root, hand), pole, this.arm, this.fore)
     this.hand.copy(this.fore)
   }
@@ -75,15 +87,15 @@ class Side {
   closeFistOn(weapon: Matrix4): void {
     pointing.setFromMatrixColumn(weapon, 1)
     const up = pointing.dot(end.setFromMatrixColumn(this.fore, 1))
-    const ahead = pointing.dot(end.setFromMatrixColumn(this.fore, 2))
-    this.hand.multiply(pin(turn.makeRotationX(Math.atan2(-up, ahead)), this.wrist, this.wrist))
+
+    this.hand.multiply(pin(turn.makeRotationX(up * -1.4), this.wrist, this.wrist))
   }
 
   poseLeg(hips: Matrix4, sole: Vec3, toe: number): void {
     root.copy(this.legLimb.root).applyMatrix4(hips)
     this.ankle.set(sole.x, sole.y + this.restAnkle.y, sole.z)
     // The knee points ahead of a leg that hangs, and up from one that kicks.
-    pole.set(this.sign * 0.06, this.ankle.z - root.z, root.y - this.ankle.y)
+    pole.set(this.sign * 0.03, this.ankle.z - root.z, root.y - this.ankle.y)
     reachFor(this.legLimb, root, this.ankle, pole, this.leg, this.shin)
     pin(makeTurn(this.foot, toe, this.sign * TOES_OUT, 0), this.restAnkle, this.ankle)
   }

@@ -6,79 +6,58 @@ import { BRACED } from './footwork'
 
 const LEVEL = Math.PI / 2
 
+/** The arm takes the kick. A head that rocked with every shot would flicker in a close-up. */
 function shot(aim: PoseSketch, kick: PoseSketch): Clip {
   const aiming: PoseSketch = {
     ...BRACED,
-    cape: [0, 0, 0],
+    hipsShift: [0, -0.04, 0],
+    hips: [0, 0.2, 0],
+    cape: [0.1, 0, 0],
     hair: [0, 0, 0],
     weapon: [LEVEL, 0.1, 0],
     edge: LEVEL,
     frown: 0.3,
-    mouth: 0,
+    mouth: 0.4,
     ...aim,
   }
   return defineClip(
-    [FIRE_RELEASE_MS - 20, 'smooth', aiming],
+    [FIRE_RELEASE_MS - 10, 'smooth', aiming],
     [FIRE_RELEASE_MS + 20, 'smooth', {}],
     [
-      FIRE_RELEASE_MS + 100,
+      FIRE_RELEASE_MS + 110,
       'jolt',
-      {
-        stretch: -0.05,
-        hipsShift: [0, -0.07, -0.08],
-        cape: [0.35, 0, 0],
-        hair: [0.35, 0, 0],
-        mouth: 0.6,
-        ...kick,
-      },
+      { hipsShift: [0, -0.04, -0.025], cape: [0.22, 0, 0], hair: [0.25, 0, 0], ...kick },
     ],
-    [FIRE_RELEASE_MS + 260, 'smooth', { ...aiming, hair: [-0.15, 0, 0] }]
+    [FIRE_RELEASE_MS + 280, 'smooth', aiming]
   )
 }
 
 export const SHOTS: Readonly<Record<Grip, Clip>> = {
   gun: shot(
     {
-      chest: [0.04, 0.45, 0],
-      head: [-0.05, -0.6, 0.08],
+      chest: [0, 0.45, 0],
+      head: [0, -0.65, 0],
       leftHand: [0.24, -0.2, -0.12],
       rightHand: [0.06, 0.08, 0.41],
     },
-    {
-      chest: [-0.22, 0.3, 0],
-      head: [0.05, -0.5, 0],
-      leftHand: [0.34, -0.04, 0],
-      rightHand: [-0.06, 0.14, 0.33],
-      weapon: [0.9, 0, 0.1],
-    }
+    { leftHand: [0.3, -0.1, -0.08], rightHand: [-0.12, 0.14, 0.3], weapon: [0.8, 0, 0.15] }
   ),
   blade: shot(
     {
-      chest: [0.08, 0.4, 0],
-      head: [-0.1, -0.55, 0],
+      chest: [0, 0.4, 0],
+      head: [0, -0.6, 0],
       leftHand: [0.28, 0.16, -0.22],
-      rightHand: [0.04, 0.12, 0.26],
+      rightHand: [0.04, 0.12, 0.28],
     },
-    {
-      chest: [-0.2, 0.15, 0],
-      head: [0.05, -0.35, 0],
-      rightHand: [-0.14, 0.08, 0.2],
-      weapon: [1.05, 0, 0.15],
-    }
+    { rightHand: [-0.14, 0.08, 0.14], weapon: [1.2, 0, 0.15] }
   ),
   bare: shot(
     {
-      hips: [0.08, 0.35, 0],
-      chest: [0.05, 0.7, 0],
-      head: [-0.15, -1, 0],
+      chest: [0, 0.6, 0],
+      head: [0, -0.8, 0],
       leftHand: [0.3, -0.04, -0.22],
       rightHand: [0.02, 0.1, 0.43],
     },
-    {
-      chest: [-0.22, 0.5, 0],
-      head: [0, -0.85, 0],
-      leftHand: [0.36, 0.1, -0.1],
-      rightHand: [-0.08, 0.2, 0.33],
-    }
+    { leftHand: [0.34, 0.04, -0.16], rightHand: [-0.1, 0.18, 0.28] }
   ),
 }

@@ -2,14 +2,14 @@ import { defineClip } from '../clip'
 
 export const FLINCH = defineClip(
   [
-    90,
-    'jolt',
+    100,
+    'smooth',
     {
       stretch: 0.07,
       hipsShift: [0, 0.04, -0.14],
-      hips: [-0.15, 0, 0],
-      chest: [-0.25, -0.15, 0],
-      head: [-0.15, 0.2, 0.12],
+      hips: [-0.1, 0, 0],
+      chest: [-0.16, -0.15, 0],
+      head: [-0.1, 0.2, 0.12],
       cape: [-0.1, 0, 0],
       hair: [0.35, 0, 0],
       leftHand: [0.3, 0.14, 0.2],
@@ -28,11 +28,11 @@ export const FLINCH = defineClip(
     260,
     'smooth',
     {
-      stretch: -0.09,
-      hipsShift: [0, -0.08, -0.08],
+      stretch: -0.05,
+      hipsShift: [0, -0.06, -0.12],
       hips: [0.05, 0, 0],
-      chest: [0.15, 0.1, 0],
-      head: [0.12, -0.2, -0.1],
+      chest: [-0.12, -0.05, 0],
+      head: [0, 0.1, 0.06],
       cape: [0.4, 0, 0],
       hair: [-0.3, 0, 0],
       leftHand: [0.06, -0.08, 0.26],

@@ -11,9 +11,9 @@ import { camera, figure, still, WAVING } from '../studio/posed'
 const LINE_UP = [
   { x: -0.62, z: 1.3 },
   { x: 0.72, z: 0.8 },
-  { x: -1.95, z: 0.8 },
+  { x: -1.85, z: 1.5 },
   { x: 1.9, z: 1 },
-  { x: -2.85, z: 1.2 },
+  { x: -2.95, z: 0.9 },
   { x: 2.85, z: 1.2 },
 ]
 
@@ -37,8 +37,8 @@ function castOf(pack: Pack): FigureFrame[] {
 export const drawWorldCards: PictureJob = async (photograph) => {
   for (const { id, packId, picturePath } of WORLDS.all) {
     const pack = PACKS.get(packId)
-    const host = { ...castOf(pack)[pack.worldIds.indexOf(id)], ...WAVING, z: 0.4 }
-    const frame = still([host], camera([0, 2.1, 8.2], [0, 2.15, 0], 52), id)
+    const host = { ...castOf(pack)[pack.worldIds.indexOf(id)], ...WAVING, x: -0.2, z: 1.6 }
+    const frame = still([host], camera([0, 1.9, 8.2], [0.3, 1.75, 0], 44), id)
     await savePicture(
       `assets/${picturePath}`,
       sharp(await photograph({ frame, width: 800, height: 640 }))
@@ -59,7 +59,7 @@ export const drawPackCards: PictureJob = async (photograph) => {
     figures.push(...ship.map((id) => figure(id, { x: -2.6, y: 3.7, z: -2, rotY: 0.9 })))
     const frame = still(
       figures,
-      camera([0, 1.5, cast.length > 4 ? 7.3 : 6.2], [0, 1.35, 0], 50),
+      camera([0, 1.5, cast.length > 4 ? 7.3 : 6.2], [0, 1.4, 0], 50),
       pack.worldIds[0]
     )
     await savePicture(

@@ -27,9 +27,9 @@ const DARK_BACKGROUND = ['#7a5ce8', '#2a1a85']
 const hueOf = (color: Color): number => color.getHSL({ h: 0, s: 0, l: 0 }).h * TAU
 
 /** The background whose hue the subject has least of, so that nobody sinks into their portrait. */
-async function contrastingBackground(subject: Buffer): Promise<string[]> {
+async function contrastingBackground(subject: Buffer, choices: string[][]): Promise<string[]> {
   const pixels = await sharp(subject).resize(48).raw().toBuffer()
-  const likenesses = BRIGHT_BACKGROUNDS.map(([, deep]) => {
+  const likenesses = choices.map(([, deep]) => {
     let likeness = 0
     for (let index = 0; index < pixels.length; index += 4) {
       const [red, green, blue, alpha] = pixels.subarray(index, index + 4)
@@ -42,7 +42,7 @@ async function contrastingBackground(subject: Buffer): Promise<string[]> {
     }
     return likeness
   })
-  return BRIGHT_BACKGROUNDS[likenesses.indexOf(Math.min(...likenesses))]
+  return choices[likenesses.indexOf(Math.min(...likenesses))]
 }
 
 /** A weapon or a ship from its best side, on nothing. */
@@ -84,10 +84,15 @@ async function subjectOf(photograph: Photograph, model: Model): Promise<Buffer> 
 }
 
 export const drawPortraits: PictureJob = async (photograph) => {
+  const used: string[][] = []
   for (const model of MODELS.all) {
+    const unlikeNeighbours = BRIGHT_BACKGROUNDS.filter((colors) => !used.slice(-3).includes(colors))
     const subject = await subjectOf(photograph, model)
     const background =
-      gripOf(model.id) === 'blade' ? DARK_BACKGROUND : await contrastingBackground(subject)
+      gripOf(model.id) === 'blade'
+        ? DARK_BACKGROUND
+        : await contrastingBackground(subject, unlikeNeighbours)
+    used.push(background)
     const picture = sharp(glowingSquare(SIZE, background)).composite([{ input: subject }])
     await savePicture(`assets/${model.picturePath}`, picture)
   }
