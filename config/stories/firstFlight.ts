@@ -71,7 +71,7 @@ export const FIRST_FLIGHT_STORIES: Story[] = [
       swift: { x: -2.8, y: 2.8, z: -2.2, rotY: 1.2 },
       beetle: { x: 3, y: 3.6, z: -2.8, rotY: -1.2 },
     },
-    follow: ['tock', 'oli'],
+    follow: ['swift', 'oli'],
     script: [
       [0.8, 'oli', 2],
       [3.4, 'tock', 2],

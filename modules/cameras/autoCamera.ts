@@ -20,7 +20,7 @@ const STALE_SHOT_MS = 4000
 const SPEECH_LEAD_MS = 200
 /** Another camera must be this much better to be worth a cut. */
 const WORTH_A_CUT = 1.1
-/** A camera that follows someone else may pan away at any moment. */
+/** A camera that follows someone else on the move may pan away at any moment. */
 const BY_CHANCE = 0.1
 const SAFE_AREA = 0.88
 const FACE_HEIGHT = 1.3
@@ -92,9 +92,10 @@ export function chooseCamera(engine: Engine, ms: number): CameraSlot {
   }
   const score = (slot: CameraSlot): number => {
     const { targetPlacementId } = scene.cameras[slot - 1]
-    const followsAnother =
-      targetPlacementId && !attention.some(({ id }) => id === targetPlacementId)
-    return Math.min(...shows(slot, attention)) * (followsAnother ? BY_CHANCE : 1)
+    const followed = frame.figures.find(({ id }) => id === targetPlacementId)
+    const isElsewhere =
+      followed && !attention.includes(followed) && (followed.speed > 0 || followed.flight > 0)
+    return Math.min(...shows(slot, attention)) * (isElsewhere ? BY_CHANCE : 1)
   }
   const speakerIsLost = frame.speech !== null && score(current) === 0
   if (heldMs < SHORTEST_SHOT_MS || (lineIsNear && !speakerIsLost)) return current

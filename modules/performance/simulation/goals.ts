@@ -4,13 +4,14 @@ import type { Action } from '@config/types/content'
 import type { Vec3 } from '@config/types/geometry'
 import type { FigureEvent, GoEvent } from '@config/types/performance'
 import { clamp } from '@modules/math/scalar'
-import { floorDistance, pointAlong } from '@modules/math/vector'
+import { bearing, floorDistance, pointAlong } from '@modules/math/vector'
 import { clampToFloor } from '../floor'
 import { fire, isMidBlow, swing } from './combat'
 import { flyByRoute, isOverStage, SHIP_SPEED, wingsFor } from './flying'
 import { type Figure, raiseDust, sound, type StageState } from './state'
 
 const WALK_LENGTH = 1.4
+const THREE_QUARTERS = 1.1
 
 const isShip = (figure: Figure): boolean => figure.member.kind === 'ship'
 
@@ -119,4 +120,16 @@ export function startWaitingAction(state: StageState, figure: Figure): void {
   if (action !== 'fly' && !isOverStage(figure)) return
   figure.waiting = null
   PERFORM[action](state, figure)
+}
+
+/**
+ * A speaker who has walked somewhere turns to the nearest listener, three-quarters to the audience.
+ * One still on their mark keeps the way that the child turned them.
+ */
+export function addressListeners(state: StageState, speaker: Figure): void {
+  if (speaker.stride === 0 || speaker.route.length > 0 || speaker.gestures.length > 0) return
+  const [listener] = state.figures
+    .filter((other) => other !== speaker && other.onstage && other.member.kind === 'character')
+    .sort((one, other) => floorDistance(speaker, one) - floorDistance(speaker, other))
+  speaker.facing = listener ? clamp(bearing(speaker, listener), -THREE_QUARTERS, THREE_QUARTERS) : 0
 }

@@ -10,7 +10,7 @@ import { lineAt, type ScheduledLine } from '../lines'
 import { countUntil } from '../track'
 import { playBeat } from './combat'
 import { moveShip, wingsFor } from './flying'
-import { startWaitingAction, takeGoal } from './goals'
+import { addressListeners, startWaitingAction, takeGoal } from './goals'
 import { type Figure, type StageState, TICK_MS, TICK_SECONDS } from './state'
 import { moveWalker } from './walking'
 
@@ -112,6 +112,7 @@ export function step(before: StageState, take: Take, lines: readonly ScheduledLi
 
   const speakerId = lineAt(lines, nowMs)?.placementId
   const speaker = state.figures.find(({ member }) => member.mark.id === speakerId)
+  if (speaker) addressListeners(state, speaker)
   for (const figure of state.figures) {
     if (figure.member.kind === 'ship') moveShip(state, figure)
     else moveWalker(state, figure)
