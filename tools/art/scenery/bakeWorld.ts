@@ -1,6 +1,6 @@
 import type { BufferGeometry } from 'three'
 import type { WorldLook } from '@config/catalog/worldLooks'
-import { merge, triangleCount } from '../kit/geometry'
+import { merge } from '../kit/geometry'
 import type { GlbContents } from '../kit/glb'
 import { createTracer } from '../kit/occlusion'
 import { SELF_LIT } from '../kit/paint'
@@ -11,8 +11,8 @@ import type { Detail, Layer, Scenery } from './scenery'
 import { Site } from './site'
 import { Sky } from './sky'
 
-/** What each version is simplified to. Halos and the wedges' shared borders come on top. */
-const TRIANGLES: Record<Detail, number> = { full: 76_000, light: 22_000 }
+/** How far simplifying may move a surface near the stage, in metres. */
+const MAX_ERROR: Record<Detail, number> = { full: 0.003, light: 0.011 }
 
 /** A world, as rings round the stage. */
 export interface WorldPlan {
@@ -58,16 +58,14 @@ export function bakeWorld(
   const visible = (layer: Layer): BufferGeometry => dropUnseen(merge(parts[layer]))
   const lit = (layer: Layer, lighting = shadowed): BufferGeometry =>
     stripForStage(bakeLight(visible(layer), lighting))
+  const simplified = (geometry: BufferGeometry): BufferGeometry =>
+    simplifyByDistance(geometry, MAX_ERROR[detail])
 
-  const floor = lit('floor')
-  const rim = lit('rim')
   const surroundings = merge([lit('near'), lit('far', { ...shadowed, trace: () => null })])
-  const sky = stripForStage(visible('sky'))
-
-  const spare = TRIANGLES[detail] - triangleCount(floor) - triangleCount(sky)
-  const share = spare / (triangleCount(rim) + triangleCount(surroundings))
-  const fitted = (geometry: BufferGeometry): BufferGeometry =>
-    simplifyByDistance(geometry, triangleCount(geometry) * share)
-  const unlit = { stage: merge([fitted(rim), floor]), ...cutIntoWedges(fitted(surroundings)), sky }
+  const unlit = {
+    stage: merge([simplified(lit('rim')), lit('floor')]),
+    ...cutIntoWedges(simplified(surroundings)),
+    sky: stripForStage(visible('sky')),
+  }
   return { meshes: { ...unlit, glow: visible('glow') }, unlit: Object.keys(unlit) }
 }

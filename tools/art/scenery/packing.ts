@@ -10,7 +10,9 @@ const WEDGES = 6
 const VIEWPOINTS = [0.2, 12].flatMap((height) =>
   bearings(12).map((bearing) => vector(polar(bearing, 14.5, height)))
 )
-/** At this distance from the centre, things look half the size that they do on the stage. */
+/** Detail is kept longest round this point: most shots look from the audience towards it. */
+const FOCUS = new Vector3(0, 3, -5)
+/** At this distance from the focus, an error counts half. */
 const HALF_SIZE_DISTANCE = 14
 
 function filterTriangles(
@@ -45,16 +47,16 @@ export function stripForStage(geometry: BufferGeometry): BufferGeometry {
 }
 
 /** Simplifies a copy that is shrunk with distance, so triangles go where they show least. */
-export function simplifyByDistance(geometry: BufferGeometry, triangles: number): BufferGeometry {
+export function simplifyByDistance(geometry: BufferGeometry, maxError: number): BufferGeometry {
   const shrunk = geometry.clone().setAttribute('truePosition', geometry.attributes.position)
   const { position } = shrunk.attributes
   const point = new Vector3()
   for (let vertex = 0; vertex < position.count; vertex++) {
-    point.fromBufferAttribute(position, vertex)
+    point.fromBufferAttribute(position, vertex).sub(FOCUS)
     point.divideScalar(1 + point.length() / HALF_SIZE_DISTANCE)
     position.setXYZ(vertex, point.x, point.y, point.z)
   }
-  const simple = simplify(shrunk, triangles, { keep: 'color', weight: 0.6 })
+  const simple = simplify(shrunk, 0, { keep: 'color', weight: 0.3, maxError })
   return simple
     .setAttribute('position', simple.attributes.truePosition)
     .deleteAttribute('truePosition')

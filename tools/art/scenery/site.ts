@@ -23,6 +23,7 @@ import { ALWAYS_SHOWN, cutawayTag, type Layer, type Scenery } from './scenery'
 /** How far a curve may stray from true, for each metre of its distance from the stage's centre. */
 const TOLERANCE = { full: 0.0012, light: 0.0045 }
 const NEAREST_VIEW = 6
+const FOGGY_SMOOTHNESS = 0.6
 
 /** Angles are degrees. `pitch` tips the top towards +Z, `roll` towards -X; `turn` comes last. */
 interface Stance {
@@ -40,6 +41,7 @@ interface Setting {
   finish: Finish
   isFaceted: boolean
   isSkipped: boolean
+  smoothness: number
 }
 
 function stretch(size: number | Point): Point {
@@ -65,6 +67,7 @@ export class Site {
       finish: MATTE,
       isFaceted: false,
       isSkipped: false,
+      smoothness: layer === 'far' && scenery.detail === 'full' ? FOGGY_SMOOTHNESS : 1,
     })
   }
 
@@ -76,6 +79,11 @@ export class Site {
   /** What is built here has flat faces and sharp edges. */
   get faceted(): Site {
     return this.with({ isFaceted: true })
+  }
+
+  /** What is built here gets more sides, as a face needs. */
+  get smooth(): Site {
+    return this.with({ smoothness: this.detail(2, 4) })
   }
 
   /** What is built here is left out of the light version. */
@@ -215,9 +223,9 @@ export class Site {
   }
 
   private get tolerance(): number {
-    const { transform } = this.setting
+    const { transform, smoothness } = this.setting
     const distance = Math.max(NEAREST_VIEW, new Vector3().setFromMatrixPosition(transform).length())
-    return (TOLERANCE[this.scenery.detail] * distance) / transform.getMaxScaleOnAxis()
+    return (TOLERANCE[this.scenery.detail] * distance) / transform.getMaxScaleOnAxis() / smoothness
   }
 
   private rings(points: readonly Point[]): number {

@@ -98,14 +98,14 @@ export class Sky {
   }
 
   planet({ radius, bands, rings, ...spot }: Planet): void {
-    const sides = radius < 8 ? 14 : this.site.detail(32, 18)
+    const sides = radius < 8 ? 14 : this.site.detail(40, 20)
     const rows = radius < 8 ? 8 : this.site.detail(22, 14)
     const towardsLight = directionOf(this.climate.glare)
       .addScaledVector(directionOf(spot), -1.05)
       .normalize()
     const globe = new SphereGeometry(radius, sides, rows).rotateZ(PLANET_TILT)
     this.hang(globe, spot, SKY_DISTANCE.planets, (_position, normal, index) => [
-      mix(...bands, 0.5 + 0.5 * Math.sin(Math.floor(index / (sides + 1)) * 1.3)),
+      mix(...bands, 0.5 + 0.5 * Math.sin((Math.floor(index / (sides + 1)) / rows) * 28)),
       0.1 + 0.85 * smoothstep(-0.35, 0.6, normal.dot(towardsLight)),
     ])
     if (!rings) return

@@ -10,7 +10,16 @@ import { bearings, DEGREE, isNear, polar, radiusOf } from '../scenery/compass'
 import { crystalCluster } from '../scenery/crystals'
 import { type Inlay, layFloor } from '../scenery/inlay'
 import { ridges, swell, terrain } from '../scenery/landforms'
-import { circle, mirrored, moved, petal, swung, trimmedToBand } from '../scenery/outlines'
+import {
+  circle,
+  mirrored,
+  moved,
+  paving,
+  petal,
+  sunflower,
+  swung,
+  trimmedToBand,
+} from '../scenery/outlines'
 import type { Site } from '../scenery/site'
 import { type Sky, SKY_DISTANCE } from '../scenery/sky'
 import {
@@ -48,20 +57,20 @@ const climate: Climate = {
   ],
   glare: { bearing: 2, rise: 0.01, colour: '#ffb868' },
   sun: { rise: 0.55, colour: '#a8d0ff', power: 0.7 },
-  lightFromAbove: '#9c8cd8',
+  lightFromAbove: '#9498cc',
   lightFromBelow: '#ffa078',
   fog: { bright: '#983068', dark: '#602870', depth: 66 },
 }
 
 /** A comet inside the teeth of a gear. */
 function makersMark(): Inlay[] {
-  const head = { outline: moved(circle(0.52, 24), [-0.75, -0.5]), colour: '#c08858' }
+  const head = { outline: moved(circle(0.52, 24), [-0.75, -0.5]), colour: '#f0a860' }
   const tail = [-24, 0, 24].map((spread) => ({
     outline: moved(
       swung(petal(0.6, 2.55 - Math.abs(spread) * 0.02, 0.22), 56 + spread),
       [-0.75, -0.5]
     ),
-    colour: spread ? '#985058' : '#b06c50',
+    colour: spread ? '#c86050' : '#e88850',
   }))
   const teeth = bearings(16).map((bearing) => ({
     outline: swung(mirrored([0.13, 1.9], [0.24, 2.24]), bearing),
@@ -84,7 +93,7 @@ function floor(site: Site): void {
       heart: mix('#444e7c', '#54608c', wear),
     }
   })
-  const field = { outline: circle(2.28), colour: '#302c54', holds: makersMark() }
+  const field = { outline: circle(2.28), colour: '#403868', holds: makersMark() }
   const channel = { outline: circle(2.37), colour: '#ffa038', glows: true, holds: [field] }
   const emblem = { outline: circle(2.61), colour: '#845c60', holds: [channel] }
   layFloor(site, {
@@ -112,31 +121,44 @@ function rim(site: Site): void {
     const pipe = [0.8, 1.8, 7.5, 13.2, 14.2].map((along, bend) =>
       polar(bearing + along, 7.5, bend % 4 ? 0.56 : 0)
     )
-    site.tube(COPPER, [0.075], ...pipe)
+    site.tube(STEEL, [0.075], ...pipe)
     site.fine.tube(BRASS, [0.11], polar(bearing + 6.5, 7.5, 0.56), polar(bearing + 8.5, 7.5, 0.56))
   }
-  for (const bearing of [-58, -17, 50, 102, 154, 206, 256]) brazier(site.cutaway(bearing, 6.9))
-  for (const bearing of [-32, 118, 232]) anvil(site.cutaway(bearing, 6.6, 0.9))
-  for (const bearing of [64, 170, 284]) boiler(site.cutaway(bearing, 6.6))
-  for (const bearing of [-46, 34, 86, 190]) oreCart(site.cutaway(bearing, 6.6, 0.9))
+  for (const bearing of [-80, -36, 36, 102, 154, 206, 250]) brazier(site.cutaway(bearing, 6.9))
+  for (const bearing of [-50, 118, 232]) anvil(site.cutaway(bearing, 6.6, 0.9))
+  for (const bearing of [64, 170, 266]) boiler(site.cutaway(bearing, 6.6))
+  for (const bearing of [-65, 50, 86, 190]) oreCart(site.cutaway(bearing, 6.6, 0.9))
+}
+
+/** Rafts of cooling rock, between which the lava shows. */
+function crust(site: Site): void {
+  const seeds = sunflower(site.detail(520, 150), 36).map(([x, y]): FlatPoint => [
+    x + site.random(-0.9, 0.9),
+    y + site.random(-0.9, 0.9),
+  ])
+  paving(seeds, site.detail(0.5, 1), 2.8).forEach((outline, raft) => {
+    const isAfloat = Math.hypot(...seeds[raft]) > 8 && site.random() < 0.58
+    if (isAfloat) layFloor(site, { outline, colour: '#c83838', heart: '#802450', glows: true })
+  })
 }
 
 function near(site: Site): void {
+  crust(site.at([0, LAVA_LEVEL + 0.12, 0]))
   const lava = terrain(site, 7.3, () => LAVA_LEVEL)
   site.glowing.add(
     (point) =>
       tone(
         FIRE,
-        0.68 - Math.abs(swell(point, 3.7)) * 0.75 - smoothstep(15, 70, radiusOf(point)) * 0.25
+        0.7 - Math.abs(swell(point, 5.7)) * 0.5 - smoothstep(15, 70, radiusOf(point)) * 0.25
       ),
     lava
   )
-  greatFurnace(site.around(22, 20, LAVA_LEVEL))
-  caughtComet(site.around(-38, 18, LAVA_LEVEL))
-  starHammer(site.around(128, 18.5, LAVA_LEVEL))
+  greatFurnace(site.around(1, 20, LAVA_LEVEL))
+  caughtComet(site.around(-40, 18, LAVA_LEVEL))
+  starHammer(site.around(44, 21, LAVA_LEVEL))
   crucible(site.around(222, 18.5, LAVA_LEVEL))
-  coolingRack(site.around(72, 17, LAVA_LEVEL))
-  for (const bearing of [175, 272]) {
+  coolingRack(site.around(128, 16, LAVA_LEVEL))
+  for (const bearing of [88, 175, 272]) {
     const mill = site.around(bearing, 21, LAVA_LEVEL)
     basalt(mill.posed({}), site.detail(22, 10), 3.6, 8)
     gear(mill.at([-1.6, 1.8, 4]), BRASS, 3, 14)
@@ -148,13 +170,16 @@ function near(site: Site): void {
       .around(bearing + site.random(-4, 4), site.random(10.4, 12.8), LAVA_LEVEL)
       .thinned(index)
     basalt(rock.posed({}), site.detail(7, 4), rock.random(0.8, 1.3), rock.random(1, 2))
-    if (index % 4 === 0) crystalCluster(rock.at([0, 0.9, 0], { scale: 2 }), COMET)
+    if (index % 4 === 2) crystalCluster(rock.at([0, 0.9, 0], { scale: 2 }), COMET)
   })
 }
 
 function volcano(site: Site): void {
   const slope = through([1.5, 0], [0.75, 0.35], [0.4, 0.72], [0.26, 1])
-  site.faceted.add(BASALT[1], lathe(slope, 9))
+  site.glowing.faceted.add(
+    (_position, { x }) => mix('#481c58', '#702860', x + 0.5),
+    lathe(slope, 9)
+  )
   site.glowing.lathe(FIRE[1], [0.3, 0.94], [0.24, 1.03], [0, 1.04])
   for (const bearing of [150, 195]) {
     const flow = slope.map(([radius, height]) =>
@@ -167,14 +192,15 @@ function volcano(site: Site): void {
 
 function far(site: Site): void {
   bearings(17, 5).forEach((bearing, index) => {
-    const height = isNear(bearing, [-8], 18) ? 4 : site.random(7, 13)
+    const height = isNear(bearing, [0], 45) ? 4 : site.random(5, 10)
     const stack = site.around(bearing, site.random(36, 52), LAVA_LEVEL)
-    basalt(stack.posed({}), site.detail(14, 6), 4.2, height)
+    basalt(stack.at([0, -0.6, 0], { roll: site.random(-13, 13) }), site.detail(16, 6), 4.2, height)
     if (index % 2)
       gear(stack.at([1, height * 0.75, 3]).thinned(index - 1, 4), site.oneOf([BRASS, COPPER]), 3.2)
-    basalt(site.fine.around(bearing + 10, site.random(70, 90), LAVA_LEVEL), 7, 6, height * 1.5)
+    const outcrop = site.fine.around(bearing + 10, site.random(70, 90), LAVA_LEVEL - 2)
+    basalt(outcrop.posed({ roll: site.random(-20, 20) }), 12, 6, height * 1.6)
   })
-  for (const bearing of [-9, 58, 102, 152, 198, 248, 296])
+  for (const bearing of [-21, 64, 108, 152, 198, 248, 296])
     volcano(site.around(bearing, 108, LAVA_LEVEL, site.random(13, 18)))
   ridges(site, '#482060', 2)
 }
@@ -201,11 +227,11 @@ function comet(sky: Sky, spot: SkySpot, size: number, sweep: number): void {
 
 function sky(night: Sky): void {
   night.stars(340)
-  comet(night, { bearing: -16, rise: 0.17 }, 6, 33)
+  comet(night, { bearing: -20, rise: 0.22 }, 5, 33)
   comet(night, { bearing: 84, rise: 0.22 }, 4, 35)
   comet(night, { bearing: 184, rise: 0.22 }, 6, 28)
   comet(night, { bearing: 286, rise: 0.25 }, 3, 35)
-  night.planet({ bearing: 52, rise: 0.25, radius: 24, bands: ['#ffc890', '#f07878'] })
+  night.planet({ bearing: 110, rise: 0.27, radius: 24, bands: ['#ffc890', '#f07878'] })
   night.planet({
     bearing: 250,
     rise: 0.27,

@@ -1,12 +1,12 @@
 import type { Vector3 } from 'three'
 import { smoothstep } from '@modules/math/scalar'
 import { mix } from '../kit/paint'
-import { type FlatPoint, through } from '../kit/points'
-import { lathe } from '../kit/shapes'
+import { type FlatPoint, type Point, through } from '../kit/points'
+import { lathe, sheet } from '../kit/shapes'
 import type { WorldPlan } from '../scenery/bakeWorld'
 import type { Climate } from '../scenery/climate'
 import { rising } from '../scenery/colours'
-import { bearings, isNear, radiusOf } from '../scenery/compass'
+import { bearings, isNear, polar, radiusOf } from '../scenery/compass'
 import { crystalCluster } from '../scenery/crystals'
 import { type Inlay, layFloor } from '../scenery/inlay'
 import { annulus, groundFinder, ridges, swell, terrain } from '../scenery/landforms'
@@ -26,7 +26,7 @@ import { AMETHYST, ICE, JADE, MINT, SNOW } from './crystal-glacier/palette'
 import { fir, frostLamp, puffling, sledge, snowAlien, snowdrift } from './crystal-glacier/props'
 
 const LAKE_LEVEL = -1.2
-const MOONRISE = -12
+const MOONRISE = -6
 const CRYSTALS = [ICE, JADE, ICE, AMETHYST]
 
 const climate: Climate = {
@@ -136,10 +136,10 @@ function rim(site: Site): void {
         site.oneOf(CRYSTALS)
       )
   })
-  for (const bearing of [-54, -14, 46, 100, 152, 204, 256]) frostLamp(site.cutaway(bearing, 7))
-  for (const bearing of [-40, 116, 228]) snowAlien(site.cutaway(bearing, 6.6))
-  for (const bearing of [60, 176, 284]) sledge(site.cutaway(bearing, 6.5))
-  for (const bearing of [-64, -26, 75, 136, 192, 243])
+  for (const bearing of [-74, -31, 58, 100, 152, 204, 256]) frostLamp(site.cutaway(bearing, 7))
+  for (const bearing of [-45, 116, 228]) snowAlien(site.cutaway(bearing, 6.6))
+  for (const bearing of [42, 176, 300]) sledge(site.cutaway(bearing, 6.5))
+  for (const bearing of [-88, 72, 136, 192, 243])
     fir(site.cutaway(bearing, 6.9, site.random(1.5, 2)))
 }
 
@@ -180,10 +180,19 @@ function near(site: Site): void {
 }
 
 function peak(site: Site): void {
-  const shape = lathe(through([1.1, -0.1], [0.55, 0.42], [0.3, 0.62], [0, 1]), 5)
-  site
-    .posed({ turn: site.random(0, 72), roll: site.random(-8, 8) })
-    .faceted.add(rising('#5878c8', '#ffffff', 0.2, 0.6), shape)
+  const mountain = site.posed({ turn: site.random(0, 72), roll: site.random(-8, 8) }).glowing
+    .faceted
+  const slope = (round: number, height: number): Point =>
+    polar(-round * 360, (1 - height) * (Math.round(round * 10) % 2 ? 1 : 0.72), height)
+  const snowline = (round: number): number => (Math.round(round * 10) % 2 ? 0.6 : 0.42)
+  mountain.add(
+    (_position, { x }) => mix('#243c90', '#3864b8', x + 0.5),
+    sheet(10, 1, (round, up) => slope(round, up ? snowline(round) : -0.15))
+  )
+  mountain.add(
+    (_position, { x }) => mix('#6888d8', '#b0dcf8', x + 0.5),
+    sheet(10, 1, (round, up) => slope(round, up ? 1 : snowline(round)))
+  )
 }
 
 function far(site: Site): void {
@@ -201,7 +210,7 @@ function far(site: Site): void {
       CRYSTALS[index % CRYSTALS.length]
     )
     if (isNear(bearing + 12, [MOONRISE], 12)) return
-    peak(onSnow(bearing + 12, site.random(85, 110), site.random(15, 24)))
+    peak(onSnow(bearing + 12, site.random(85, 110), site.random(13, 20)))
     crystalCluster(onSnow(bearing + 4, 135, site.random(20, 32)).fine, ICE, 2)
   })
   ridges(site, '#88b0f0', MOONRISE)
@@ -214,10 +223,9 @@ function sky(night: Sky): void {
   aurora(night, { from: 165, to: 280, hem: [9, 13], height: 13 })
   night.planet({
     bearing: MOONRISE,
-    rise: 0.075,
-    radius: 21,
-    bands: ['#f0ffff', '#c0e0ff'],
-    rings: '#e0ffff',
+    rise: 0.09,
+    radius: 17,
+    bands: ['#ffffff', '#d8ecff'],
   })
   night.planet({ bearing: 152, rise: 0.24, radius: 14, bands: ['#ffd8f0', '#e0b0ff'] })
 }

@@ -1,14 +1,14 @@
 import { CircleGeometry, RingGeometry } from 'three'
 import { cushion, star } from '../kit/ornaments'
 import { mix } from '../kit/paint'
-import { type FlatPoint, times } from '../kit/points'
+import { times } from '../kit/points'
 import type { WorldPlan } from '../scenery/bakeWorld'
 import type { Climate } from '../scenery/climate'
 import { rising } from '../scenery/colours'
 import { bearings, isNear } from '../scenery/compass'
 import { type Inlay, layFloor } from '../scenery/inlay'
 import { ridges } from '../scenery/landforms'
-import { arc, circle, mirrored, spoke, swung, trimmedToBand } from '../scenery/outlines'
+import { circle, mirrored, moved, spoke, swung, trimmedToBand } from '../scenery/outlines'
 import type { Site } from '../scenery/site'
 import { type Sky, SKY_DISTANCE } from '../scenery/sky'
 import {
@@ -23,8 +23,9 @@ import { GOLD, MAGENTA, STONE } from './eclipse-citadel/palette'
 import { crystalBall, moonLamp, spellBooks, standard, topiary } from './eclipse-citadel/props'
 import { arcade, spire } from './eclipse-citadel/spires'
 
-const CAUSEWAYS = [-39, 22, 128, 222]
-const ECLIPSE = { bearing: -8, rise: 0.19 }
+const BRONZE = '#e0a068'
+const CAUSEWAYS = [-23, 38, 128, 222]
+const ECLIPSE = { bearing: 8, rise: 0.19 }
 /** The corona, from the moon's edge outwards. */
 const CORONA = [
   { colour: '#ffffff', cover: 1 },
@@ -57,27 +58,21 @@ const climate: Climate = {
   ],
   glare: { ...ECLIPSE, colour: '#30b890' },
   sun: { rise: 0.5, colour: '#b8ffd0', power: 0.65 },
-  lightFromAbove: '#90a4d8',
-  lightFromBelow: '#a880c0',
+  lightFromAbove: '#98acdc',
+  lightFromBelow: '#c098d0',
   fog: { bright: '#187078', dark: '#185070', depth: 58 },
 }
 
 function eclipseEmblem(): Inlay {
-  const moon = [
-    ...arc(1.2, 20, -200, 22),
-    ...arc(1.13, -180, 0, 16).map(([x, y]): FlatPoint => [x * 0.85 + 0.36, y * 0.97]),
-  ]
+  const moon = { outline: moved(circle(1.02, 40), [0.13, 0.06]), colour: '#242858' }
   const night = {
     outline: circle(1.36, 40),
     colour: '#242858',
-    holds: [
-      { outline: moon, colour: '#b8a078' },
-      { outline: star([0.45, 0], 0.5, 4, 0.32), colour: '#b8a078' },
-    ],
+    holds: [{ outline: circle(1.23, 40), colour: BRONZE, holds: [moon] }],
   }
   const rays = bearings(16).map((bearing, index) => ({
     outline: swung(mirrored([0.22, 1.52], [0, index % 2 ? 2.05 : 2.42]), bearing),
-    colour: index % 2 ? '#785898' : '#a08870',
+    colour: index % 2 ? '#785898' : BRONZE,
   }))
   return {
     outline: circle(2.52),
@@ -102,7 +97,7 @@ function floor(site: Site): void {
   })
   layFloor(site, {
     outline: circle(7.45),
-    colour: '#887c78',
+    colour: '#807078',
     holds: [eclipseEmblem(), ...diamonds.flat()],
   })
 }
@@ -123,22 +118,22 @@ function rim(site: Site): void {
     wall.block(STONE[2], [0, 0.5, 0], [0.7, 0.75, 0.48])
     wall.glowing.add(GOLD, new CircleGeometry(0.11, 4).translate(0, 0.58, 0.27))
   }
-  for (const bearing of [-32, 58, 104, 154, 204, 256]) moonLamp(site.cutaway(bearing, 6.9))
-  for (const bearing of [-72, 80, 180, 236]) standard(site.cutaway(bearing, 7.1))
-  for (const bearing of [-3, 68, 141, 270]) topiary(site.cutaway(bearing, 6.8))
-  for (const bearing of [-62, 36, 166]) crystalBall(site.cutaway(bearing, 6.6))
-  for (const bearing of [-47, 92, 193, 246]) spellBooks(site.cutaway(bearing, 6.6, 0.85))
+  for (const bearing of [-60, 30, 104, 154, 204, 256]) moonLamp(site.cutaway(bearing, 6.9))
+  for (const bearing of [-86, 82, 180, 236]) standard(site.cutaway(bearing, 7.1))
+  for (const bearing of [3, 68, 141, 288]) topiary(site.cutaway(bearing, 6.8))
+  for (const bearing of [-48, 116, 166]) crystalBall(site.cutaway(bearing, 6.6))
+  for (const bearing of [-34, 53, 193, 246]) spellBooks(site.cutaway(bearing, 6.6, 0.85))
 }
 
 function near(site: Site): void {
   for (const bearing of CAUSEWAYS) arcade(site.around(bearing, 12.2, -0.05).posed({ turn: 90 }), 3)
-  keep(site.around(22, 20.5, 0.4))
-  orrery(site.around(-39, 18, 0.5))
+  keep(site.around(-23, 20.5, 0.4))
+  orrery(site.around(38, 18, 0.5))
   moonGate(site.around(128, 19, 0.3))
   hourglass(site.around(222, 18, 0.3))
-  hatFountain(site.around(72, 18, 0.4))
+  hatFountain(site.around(286, 18, 0.4))
   floatingStair(site.around(176, 21))
-  floatingStair(site.around(272, 22, -1))
+  floatingStair(site.around(82, 22, -1))
   bearings(18, 8).forEach((bearing, index) => {
     if (isNear(bearing, CAUSEWAYS, 12)) return
     spire(
@@ -201,7 +196,7 @@ function sky(night: Sky): void {
     rings: '#ffd8f8',
   })
   night.planet({ bearing: 200, rise: 0.27, radius: 28, bands: ['#c0ffe0', '#68c8c8'] })
-  night.clouds(bearings(12, 20), '#48b8a8', '#a0f0c0')
+  night.clouds(bearings(13, ECLIPSE.bearing).slice(1), '#48b8a8', '#a0f0c0')
 }
 
 /** The magician's towers above the mist, under the sun that he hid. */

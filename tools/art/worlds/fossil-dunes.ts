@@ -54,9 +54,9 @@ const climate: Climate = {
     [1, '#1858a8'],
   ],
   glare: { bearing: SUN, rise: 0.14, colour: '#fff4c8' },
-  sun: { rise: 0.5, colour: '#ffd8a0', power: 0.95 },
-  lightFromAbove: '#98a0e0',
-  lightFromBelow: '#d8a0a8',
+  sun: { rise: 0.5, colour: '#ffd8a0', power: 0.88 },
+  lightFromAbove: '#a8a4e0',
+  lightFromBelow: '#f0b4a8',
   fog: { bright: '#f0a890', dark: '#c888b0', depth: 105 },
 }
 
@@ -98,7 +98,7 @@ function floor(site: Site): void {
   ])
   const flagstones = trimmedToBand(paving(seeds, 0.06), 2.72, 7.5, site.detail(0.45, 1.5)).map(
     (outline): Inlay => {
-      const stone = mix('#985864', '#b87870', site.random())
+      const stone = mix('#8c5c68', '#a87874', site.random())
       return {
         outline,
         colour: (point) =>
@@ -132,11 +132,11 @@ function ruinedWall(site: Site): void {
 
 function rim(site: Site): void {
   ruinedWall(site)
-  for (const bearing of [-58, 44, 98, 150, 206, 258]) tuskLamp(site.cutaway(bearing, 7.1))
-  for (const bearing of [-19, 112, 244]) jars(site.cutaway(bearing, 6.8))
-  for (const bearing of [56, 168, 280]) mountedShell(site.cutaway(bearing, 6.7))
-  for (const bearing of [-45, 82, 192]) boneBarrow(site.cutaway(bearing, 6.6))
-  for (const bearing of [-68, -32, 31, 69, 139, 218])
+  for (const bearing of [-76, 64, 106, 152, 206, 250]) tuskLamp(site.cutaway(bearing, 7.1))
+  for (const bearing of [-30, 118, 238]) jars(site.cutaway(bearing, 6.8))
+  for (const bearing of [50, 168, 268]) mountedShell(site.cutaway(bearing, 6.7))
+  for (const bearing of [-45, 90, 192]) boneBarrow(site.cutaway(bearing, 6.6))
+  for (const bearing of [-64, -8, 34, 74, 139, 218])
     cactus(site.cutaway(bearing, 6.9, site.random(0.95, 1.25)))
 }
 
@@ -146,8 +146,8 @@ function near(site: Site): void {
     (point, normal) => tone(SAND, 0.55 + swell(point, 6.1) * 0.2 + normal.x * 1.1),
     terrain(site, 7.5, sandHeight)
   )
-  gentleGiant(onSand(17, 20))
-  scaffold(onSand(-2, 21))
+  gentleGiant(onSand(21, 19))
+  scaffold(onSand(1, 21))
   shellHouse(onSand(-36, 18))
   camp(onSand(130, 18))
   oasis(site.around(226, 16.5))
@@ -171,19 +171,19 @@ function near(site: Site): void {
 
 function far(site: Site): void {
   const onSand = groundFinder(site, sandHeight)
-  for (const bearing of [-16, 112, 176, 246])
+  for (const bearing of [-11, 112, 176, 246])
     ribcage(onSand(bearing, 52, 8).at([0, -0.15, 0], { turn: site.random(20, 45) }), 6)
   for (const bearing of [52, 150, 208, 298])
     ribcage(onSand(bearing, 100, 20).fine.at([0, -0.15, 0], { turn: -30 }), 5)
   bearings(13, 8).forEach((bearing, index) => {
-    if (isNear(bearing, [SUN], 12)) return
-    rockTower(site.around(bearing, site.random(95, 140), 2, site.random(11, 20)), 'mesa')
+    if (isNear(bearing, [SUN, 18], 14)) return
+    rockTower(site.around(bearing, site.random(95, 140), 2, site.random(9, 16)), 'mesa')
     rockTower(
       site.thinned(index).around(bearing + 14, site.random(48, 75), 1, site.random(8, 13)),
       'hoodoo'
     )
   })
-  balloon(site.around(-37, 48, 12, 1.3), CORAL)
+  balloon(site.around(-35, 52, 11.5, 0.95), CORAL)
   balloon(site.around(190, 50, 11, 1.5), TURQUOISE)
   ridges(site, '#b06890', SUN, 0.8)
 }
@@ -191,14 +191,19 @@ function far(site: Site): void {
 function sky(day: Sky): void {
   day.sun('#fffce8', 14)
   day.planet({
-    bearing: -17,
-    rise: 0.19,
-    radius: 33,
+    bearing: -13,
+    rise: 0.17,
+    radius: 40,
+    bands: ['#f8f0ff', '#a098f0'],
+  })
+  day.planet({ bearing: 27, rise: 0.27, radius: 6, bands: ['#ffffff', '#e0f0ff'] })
+  day.planet({
+    bearing: 205,
+    rise: 0.25,
+    radius: 24,
     bands: ['#fff4e0', '#ffc0c0'],
     rings: '#fff8e8',
   })
-  day.planet({ bearing: 27, rise: 0.27, radius: 6, bands: ['#ffffff', '#e0f0ff'] })
-  day.planet({ bearing: 205, rise: 0.25, radius: 24, bands: ['#f0e0ff', '#c8c0ff'] })
   day.clouds(bearings(11, 8), '#ffffff', '#fff8e0')
 }
 

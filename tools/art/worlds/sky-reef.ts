@@ -31,9 +31,9 @@ const climate: Climate = {
     [-0.2, '#b098e0'],
     [-0.04, '#ffc0c0'],
     [0.02, '#ffe0a8'],
-    [0.1, '#ffb8a0'],
-    [0.2, '#e8a0c8'],
-    [0.36, '#8898e8'],
+    [0.08, '#ffac90'],
+    [0.16, '#e890c0'],
+    [0.29, '#6888e8'],
     [1, '#4870d0'],
   ],
   darkSky: [
@@ -41,15 +41,15 @@ const climate: Climate = {
     [-0.2, '#9890e0'],
     [-0.04, '#e8b0e0'],
     [0.02, '#ffc8c8'],
-    [0.11, '#d0b0e8'],
-    [0.24, '#78a8ec'],
+    [0.09, '#c8a0e8'],
+    [0.22, '#5898e8'],
     [1, '#4870d0'],
   ],
-  glare: { bearing: -5, rise: 0.05, colour: '#fff4c8' },
+  glare: { bearing: 0, rise: 0.05, colour: '#fff4c8' },
   sun: { rise: 0.4, colour: '#ffd8b0', power: 0.7 },
   lightFromAbove: '#c8d0ff',
   lightFromBelow: '#f0c0d8',
-  fog: { bright: '#f0a0b8', dark: '#a098e0', depth: 85 },
+  fog: { bright: '#e890b8', dark: '#9090e0', depth: 105 },
 }
 
 /** A row of fish scales, whose points fit between the round ends of the row inside it. */
@@ -85,7 +85,7 @@ function floor(site: Site): void {
     )
     return {
       outline: moved(swung(outline, (rib - 4) * 13.5), [0, -1.3]),
-      colour: ({ z }) => mix('#486898', rib % 2 ? '#a87898' : '#c090a0', 0.6 - z / 2),
+      colour: ({ z }) => mix('#486898', rib % 2 ? '#a87898' : '#c090a0', 0.75 - z / 2.5),
     }
   })
   const pearls = bearings(30).map((bearing) => ({
@@ -93,10 +93,11 @@ function floor(site: Site): void {
     colour: '#ffc0e4',
     glows: true,
   }))
-  const emblem = { outline: circle(2.48), colour: '#1c4870', holds: [...scallop, ...pearls] }
+  const hinge = { outline: mirrored([0, -1.25], [0.42, -1.1], [0.62, -1.6]), colour: '#786c98' }
+  const emblem = { outline: circle(2.48), colour: '#1c4870', holds: [hinge, ...scallop, ...pearls] }
   layFloor(site, {
     outline: circle(7.6),
-    colour: '#58b0b0',
+    colour: '#48a0a8',
     holds: [emblem, ...times(6, (row) => scaleRow(site, row)).flat()],
   })
 }
@@ -124,20 +125,22 @@ function rim(site: Site): void {
       )
     if (index % 3 === 0) starfish(site.fine.around(bearing + 4, 7.1, 0.2, 0.27), palette[1])
   })
-  const lamps = [-34, 58, 104, 156, 206, 258]
-  lamps.forEach((bearing, index) => jellyLamp(site.cutaway(bearing, 7.2), index % 2 ? LILAC : ROSE))
+  const lamps = [-68, 62, 104, 156, 206, 250]
+  lamps.forEach((bearing, index) =>
+    jellyLamp(site.cutaway(bearing, 7.2), index % 3 === 2 ? LILAC : ROSE)
+  )
   for (const bearing of [-46, 76, 168, 244])
-    sponges(site.cutaway(bearing, 6.8, 1.3), bearing % 4 ? MANGO : LILAC)
+    sponges(site.cutaway(bearing, 6.8, 1.3), bearing > 200 ? LAGOON : MANGO)
   for (const bearing of [-66, -4, 118, 220]) staghorn(site.cutaway(bearing, 7, 1.25), ROSE)
   for (const bearing of [62, 140, 190, 276]) clam(site.cutaway(bearing, 6.7, 0.85))
 }
 
 function near(site: Site): void {
-  conchLight(site.around(21, 19, 0.7))
-  pearlBed(site.around(-38, 17.5, 1))
-  skyTurtle(site.around(126, 18, 3.4).posed({ roll: -6, pitch: 10 }))
+  conchLight(site.around(-31, 19, 0.9))
+  pearlBed(site.around(128, 16.5, 1))
+  skyTurtle(site.around(33, 18, 4.6).posed({ roll: -6, pitch: 10 }))
   hangingFalls(site.around(222, 19, 0.8))
-  coralTree(site.around(72, 19, 1))
+  coralTree(site.around(76, 19, 1))
   for (const bearing of [174, 272]) {
     const island = site.around(bearing, 20, 1.4)
     floatingRock(island, 3.6)
@@ -155,23 +158,25 @@ function near(site: Site): void {
 function far(site: Site): void {
   bearings(14, 9).forEach((bearing, index) => {
     const island = site
-      .around(bearing, site.random(42, 58), isNear(bearing, [-5], 16) ? 0 : site.random(2, 10))
+      .around(bearing, site.random(42, 58), isNear(bearing, [5], 40) ? 0.5 : site.random(2, 10))
       .thinned(index + 1)
     floatingRock(island, island.random(3, 4.2))
     garden(island, 2, 3, 4.6)
-    const speck = site.around(bearing + 13, site.random(90, 120), site.random(4, 20)).fine
+    const speck = site.around(
+      bearing + 13,
+      site.random(90, 120),
+      isNear(bearing, [-10], 20) ? -4 : site.random(4, 20)
+    ).fine
     floatingRock(speck, 4.5)
     coralFan(speck.posed({ scale: 7 }), site.oneOf(CORALS))
   })
-  for (let index = 0; index < 96; index++) {
-    const radius = 14 * 1.027 ** index
+  for (let index = 0; index < 84; index++) {
+    const radius = 14 * 1.031 ** index
     cloudPuff(
-      site
-        .around(index * 137.5, radius, -5.5 - radius * 0.02, 1.9 + radius * 0.075)
-        .thinned(index, 3)
+      site.around(index * 137.5, radius, -5.5 - radius * 0.02, 2 + radius * 0.083).thinned(index, 2)
     )
   }
-  const shoals = [-12, 50, 98, 196, 250, 296]
+  const shoals = [-6, 62, 98, 196, 250, 296]
   shoals.forEach((bearing, index) =>
     shoal(site.around(bearing, 20, 6.6), index % 2 ? LAGOON : MANGO, 9)
   )
@@ -180,13 +185,13 @@ function far(site: Site): void {
       site.around(bearing, 32, site.random(7, 10), 4.5).posed({ roll: 12 }),
       site.oneOf([ROSE, LILAC])
     )
-  skyWhale(site.around(-28, 62, 17, 3.6).posed({ roll: -6 }))
+  skyWhale(site.around(-58, 56, 13, 3.6).posed({ roll: -6 }))
 }
 
 function sky(dawn: Sky): void {
   dawn.sun('#fffce8', 17)
   dawn.planet({
-    bearing: 30,
+    bearing: 104,
     rise: 0.24,
     radius: 17,
     bands: ['#ffffff', '#c8e8ff'],

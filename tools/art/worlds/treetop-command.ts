@@ -56,14 +56,14 @@ const climate: Climate = {
 
 function plankRing(site: Site, radius: number): Inlay[] {
   const count = Math.round(radius * 2.6)
-  const steps = site.detail(7, 3)
+  const steps = site.detail(7, radius < 4.5 ? 5 : 3)
   const gap = 0.8 / radius
   return bearings(count, site.random(0, 90)).map((start) => {
     const [from, to] = [start + gap, start + 360 / count - gap]
     const grain = site.random(0, 0.7)
     return {
       outline: [
-        ...arc(radius + site.detail(0.014, 0.03), from, to, steps),
+        ...arc(radius + site.detail(0.014, 0.024), from, to, steps),
         ...arc(radius + 0.486, to, from, steps),
       ],
       colour: (_position, _normal, corner) =>
@@ -133,18 +133,18 @@ function near(site: Site): void {
       polar(bearing, site.random(9.4, 10.2), height),
       site.random(1.9, 2.4),
       palette,
-      'leafy'
+      height < -2 ? 'sparse' : 'leafy'
     )
   })
   bearings(18).forEach((bearing, index) => {
     const centre = polar(bearing + site.random(-6, 6), site.random(14, 22), site.random(-6, -3.8))
-    canopy(site, centre, site.random(3.6, 5), index % 3 ? BLUE : GREEN, 'sparse')
+    canopy(site.thinned(index), centre, site.random(3.6, 5), index % 3 ? BLUE : GREEN, 'sparse')
   })
 }
 
 function far(site: Site): void {
-  for (const bearing of [-47, -3, 44, 60, 92, 110, 146, 162, 195, 243, 285]) {
-    const village = site.around(bearing, site.random(38, 50))
+  for (const [index, bearing] of [-47, 60, -3, 110, 44, 162, 92, 243, 146, 285, 195].entries()) {
+    const village = site.around(bearing, site.random(38, 50)).thinned(index)
     const height = bearing === -3 ? 1 : site.random(4, 12)
     const palette = site.oneOf([PINK, BLUE, BLUE, BLUE])
     tree(village, { height, girth: 1.2, spread: site.random(4.6, 6), palette, foliage: 'sparse' })
@@ -156,7 +156,7 @@ function far(site: Site): void {
     tree(spot, { height, girth: 1.5, spread: site.random(6, 9), palette: BLUE, foliage: 'plain' })
   })
   for (let index = 0; index < 44; index++) {
-    const isClose = index < 14
+    const isClose = index < 10
     const centre = polar(
       index * 47,
       isClose ? site.random(27, 36) : site.random(42, 75),
@@ -169,7 +169,7 @@ function far(site: Site): void {
 
 function sky(dusk: Sky): void {
   dusk.sun('#fff8d8', 15.5)
-  dusk.stars(380)
+  dusk.stars(300)
   dusk.planet({
     bearing: -13.5,
     rise: 0.18,

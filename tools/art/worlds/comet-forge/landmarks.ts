@@ -1,12 +1,12 @@
 import { IcosahedronGeometry } from 'three'
-import { mix } from '../../kit/paint'
-import { type Point, through } from '../../kit/points'
+import { mix, type Paint } from '../../kit/paint'
+import { through } from '../../kit/points'
 import { rising, tone } from '../../scenery/colours'
 import { bearings, polar } from '../../scenery/compass'
 import { crystal } from '../../scenery/crystals'
 import { porthole } from '../../scenery/fittings'
 import type { Site } from '../../scenery/site'
-import { anvil, basalt, gear, newStar } from './machinery'
+import { anvil, basalt, flame, gear, newStar } from './machinery'
 import { BRASS, COMET, COPPER, EMBER, FIRE, IRON, STEEL, VERDIGRIS } from './palette'
 
 /** Raises an island of columns from the lava, and returns the site on top of it. */
@@ -17,13 +17,15 @@ function onIsland(site: Site, radius: number): Site {
 }
 
 export function smoke(site: Site): void {
-  for (let puff = 0; puff < 4; puff++) {
-    const centre: Point = [puff ** 1.7 * 0.42, 0.3 + puff * 0.75, 0]
-    site.glowing.ball(
-      (_position, { y }) => mix(mix('#ff9868', '#b04888', puff / 3), '#683888', y * 0.5 + 0.5),
-      centre,
-      0.45 + puff * 0.2
-    )
+  for (let step = 0; step < 3; step++) {
+    const puff = site.at([step ** 1.6 * 0.55, 0.35 + step * (0.7 + step * 0.15), 0], {
+      scale: 0.42 + step * 0.17,
+      roll: site.random(-25, 25),
+    }).glowing
+    const underlit: Paint = (_position, { y }) =>
+      mix(mix('#ffb080', '#e06890', step / 2), '#884898', y * 0.6 + 0.55)
+    puff.ball(underlit, [0, 0, 0], 1)
+    for (const side of [-1, 1]) puff.ball(underlit, [side * 0.9, -0.25, 0], 0.68)
   }
 }
 
@@ -42,8 +44,8 @@ export function greatFurnace(shore: Site): void {
   site.hoop(IRON, 3, 0.3, 0.3)
   for (const bearing of bearings(20)) site.fine.ball(BRASS, polar(bearing, 2.84, 3.25), 0.11)
   const mouth = site.at([0, 1.7, 3.15])
-  porthole(mouth, 1.25, IRON, ['#fff8c0', '#ff5820'])
-  for (const x of [-0.6, 0, 0.6]) mouth.tube(IRON, [0.09], [x, -1.2, 0.2], [x, 1.2, 0.2])
+  porthole(mouth, 1.25, IRON, ['#ff7020', '#901838'])
+  flame(mouth.at([0, -1.15, 0.1], { scale: [2.4, 2.2, 0.8] }))
   mouth.halo(EMBER, [0, 0, 0], 2.3, 0.3)
   mouth.lamp('#ffb060', [0, 3, 2.2], 9, 8)
   chimney(site.at([0, 5, 0], { scale: 1.2 }), 1.9)

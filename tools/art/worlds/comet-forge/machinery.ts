@@ -1,7 +1,7 @@
 import { CylinderGeometry } from 'three'
 import { smoothstep } from '@modules/math/scalar'
 import { cushion, star } from '../../kit/ornaments'
-import { mix } from '../../kit/paint'
+import { mix, type Paint } from '../../kit/paint'
 import { type FlatPoint, through } from '../../kit/points'
 import { lathe } from '../../kit/shapes'
 import { rising, tone } from '../../scenery/colours'
@@ -76,8 +76,8 @@ export function basalt(
   }
 }
 
-function flame(site: Site): void {
-  const heat = ({ y }: { y: number }): ReturnType<typeof tone> => tone(FIRE, 1.05 - y * 0.8)
+export function flame(site: Site): void {
+  const heat: Paint = ({ y }) => tone(FIRE, 1.05 - y * 0.8)
   site.glowing.tube(
     heat,
     [0.2, 0.3, 0.14, 0],
@@ -131,7 +131,7 @@ export function boiler(site: Site): void {
 
 export function oreCart(site: Site): void {
   const tub = lathe(through([0.55, 0.2], [0.72, 0.75], [0.62, 0.75], [0, 0.6]), 4)
-  site.faceted.add(COPPER, tub.rotateY(Math.PI / 4).scale(1.25, 1, 0.75))
+  site.faceted.add(VERDIGRIS, tub.rotateY(Math.PI / 4).scale(1.25, 1, 0.75))
   for (const x of [-0.32, 0.32]) {
     site.frame(STEEL, [x, 0.19, 0.36], 0.13, 0.07)
     crystalCluster(site.at([x * 0.8, 0.6, 0], { scale: 0.7 + x * 0.4 }), COMET, 3)

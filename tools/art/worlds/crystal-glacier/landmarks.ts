@@ -1,3 +1,4 @@
+import type { BufferGeometry } from 'three'
 import { star } from '../../kit/ornaments'
 import { mix } from '../../kit/paint'
 import { type FlatPoint, through, times } from '../../kit/points'
@@ -15,7 +16,7 @@ import { fir, icicles, puffling } from './props'
 export function iceShelf(site: Site, radius: number, depth: number): void {
   const corners = radius < 2 ? 6 : 13
   const reach = times(corners, () => radius * site.random(0.88, 1.1))
-  const ring = (...profile: FlatPoint[]): ReturnType<typeof sheet> =>
+  const ring = (...profile: FlatPoint[]): BufferGeometry =>
     sheet(corners, profile.length - 1, (round, up) => {
       const [share, height] = profile[Math.round(up * (profile.length - 1))]
       return polar(-round * 360, reach[Math.round(round * corners) % corners] * share, height)
@@ -47,7 +48,7 @@ export function palace(site: Site): void {
   icicles(balcony, 2.15, 22)
   porthole(site.at([0, 4.6, 1.9]), 0.5, SNOW)
   const beacon = site.at([0, 8.9, 0])
-  beacon.glowing.add('#fff8d0', cutout(star([0, 0], 0.75, 6, 0.45), 0.15))
+  beacon.glowing.add('#fff8d0', cutout(star([0, 0], 0.75, 8, 0.4), 0.15))
   beacon.halo(MINT, [0, 0, -0.3], 1.5)
 }
 
@@ -65,7 +66,7 @@ export function frozenRocket(site: Site): void {
     hull
       .posed({ turn })
       .add(BERRY, cutout(through([1, 0.6], [1.8, 0], [2.2, -0.9], [2.4, 0.8], [1.3, 2.4]), 0.22))
-  site.lamp('#ffd0a0', [0.5, 4, 3.8], 7, 7)
+  site.lamp('#ffd0a0', [0.8, 4.2, 4.2], 13, 9)
   for (const bearing of bearings(5, 10))
     crystalCluster(site.at(polar(bearing, 2.4), { scale: site.random(1.6, 2.6) }), ICE, 3)
 }

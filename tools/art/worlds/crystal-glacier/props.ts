@@ -66,12 +66,8 @@ export function fir(site: Site): void {
       const hem = Math.round(round * sides) % 2 ? 0.18 : 0.42
       return polar(-round * 360, up ? 0 : radius * (1.14 - hem), foot + 0.46 * (up ? 1.04 : hem))
     })
-    site.lathe(
-      rising('#14787c', site.detail('#20a098', '#ffffff'), foot, foot + 0.4),
-      [radius, foot],
-      [0, foot + 0.46]
-    )
-    site.fine.add(SNOW, weld(cap))
+    site.lathe('#14787c', [radius * 0.92, foot], [0, foot + 0.4])
+    site.add(SNOW, weld(cap))
   }
 }
 

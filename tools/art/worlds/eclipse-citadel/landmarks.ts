@@ -1,6 +1,6 @@
 import { RingGeometry } from 'three'
 import { mix } from '../../kit/paint'
-import { through } from '../../kit/points'
+
 import { rising, tone } from '../../scenery/colours'
 import { bearings, polar } from '../../scenery/compass'
 import { banner, porthole } from '../../scenery/fittings'
@@ -8,7 +8,7 @@ import { sunflower } from '../../scenery/outlines'
 import type { Site } from '../../scenery/site'
 import { EMERALD, GOLD, MAGENTA, MOONLIGHT, ROOF, STONE } from './palette'
 import { sparkle, topiary } from './props'
-import { crescent, lancet, spire, terrace } from './spires'
+import { crescent, curledRoof, lancet, spire, terrace } from './spires'
 
 const ORBITS = [
   { radius: 1.6, roll: 28, bearing: 250, colour: '#70e0ff' },
@@ -29,23 +29,17 @@ export function keep(site: Site): void {
   )
   for (const bearing of bearings(14))
     site.around(bearing, 2.95, 3.6).box(STONE[2], [0, 0, 0], [0.7, 0.5, 0.35])
-  site.lathe(STONE[2], [1.8, 3.4], [1.7, 4.4], [1.8, 5.4])
-  site.lathe(
-    ({ y }) => tone(ROOF, (y - 4.4) / 3),
-    [1.8, 5.3],
-    [2.15, 5.75],
-    [1.9, 6.4],
-    [0.7, 7.1],
-    [0.1, 7.7]
-  )
-  site.hoop(GOLD, 1.85, 0.12, 5.3)
-  crescent(site.at([0, 8.55, 0], { scale: 1, roll: 25 }))
-  porthole(site.at([0, 4.5, 1.8]), 0.5, GOLD, ['#e0ffe8', '#20d0a0'])
+  site.lathe(STONE[2], [1.8, 3.4], [1.7, 4.4], [1.85, 5.5])
+  curledRoof(site.at([0, 5.5, 0], { scale: [1.65, 1.4, 1.65] }))
+  const clock = site.at([0, 4.6, 1.85])
+  porthole(clock, 0.66, GOLD, ['#e0ffe8', '#50e8b8'])
+  clock.tube(ROOF[0], [0.06], [-0.3, 0.2, 0.12], [0, 0, 0.12])
+  clock.tube(ROOF[0], [0.05], [0.15, 0.5, 0.12], [0, 0, 0.12])
   lancet(site.at([0, 0, 2.8], { scale: 1.4 }))
   site.lamp(MAGENTA, [0, 1.2, 4.4], 5, 5)
   for (const side of [-1, 1]) {
-    spire(site.at([side * 3.9, 0, 1]), 0.95, 4 + side * 0.4)
-    spire(site.at([side * 2.9, 0, -2.2]), 0.8, 6.4 - side * 0.4)
+    spire(site.at([side * 3.9, 0, 1]), 0.95, 3.8 + side * 0.4, 90 - side * 90)
+    spire(site.at([side * 2.9, 0, -2.2]), 0.8, 6 - side * 0.9, 90 - side * 90)
     banner(site.posed({ turn: side * 36 }).at([0, 2.9, 3]), ROOF[2], 0.75, 2)
     site.lamp('#ffd0c0', [side * 2.6, 6, 4.2], 9, 8)
   }
@@ -149,7 +143,7 @@ export function floatingStair(site: Site): void {
   for (let step = 0; step < 20; step++) {
     const tread = site.around(step * 27 + 60, 2.3, step * 0.32 - 1.4)
     tread.box(STONE[2], [0, 0, 0], [0.85, 0.16, 1.3])
-    tread.fine.glowing.box(EMERALD, [0, -0.12, 0], [0.75, 0.08, 1.2])
+    tread.fine.glowing.box(MAGENTA, [0, -0.12, 0], [0.75, 0.08, 1.2])
   }
   site.lamp('#ffd0c0', [1, 7, 4], 9, 8)
 }

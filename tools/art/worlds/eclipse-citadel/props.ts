@@ -1,15 +1,15 @@
 import { cushion, star } from '../../kit/ornaments'
 import { mix } from '../../kit/paint'
-import { times } from '../../kit/points'
-import { rising, tone } from '../../scenery/colours'
-import { polar } from '../../scenery/compass'
+
+import { rising } from '../../scenery/colours'
+import { bearings, polar } from '../../scenery/compass'
 import { banner } from '../../scenery/fittings'
 import type { Site } from '../../scenery/site'
 import { EMERALD, GOLD, HEDGE, MAGENTA, MOONLIGHT, ROOF, STONE, WINDOW } from './palette'
 import { crescent } from './spires'
 
 export function sparkle(site: Site, colour: string): void {
-  site.glowing.add(colour, cushion(star([0, 0], 1, 4, 0.32), 0.2, 2))
+  site.glowing.add(colour, cushion(star([0, 0], 0.85), 0.2, 2))
 }
 
 export function moonLamp(site: Site): void {
@@ -25,20 +25,18 @@ export function standard(site: Site): void {
   site.tube(GOLD, [0.045], [0, 0, 0], [0, 2.8, 0])
   site.tube(GOLD, [0.035], [-0.45, 2.6, 0.08], [0.45, 2.6, 0.08])
   banner(site.at([0, 2.58, 0.13]), rising(ROOF[1], ROOF[2], 1, 2.6), 0.75, 1.6)
-  sparkle(site.at([0, 1.95, 0.22], { scale: [0.24, 0.34, 0.2] }), GOLD)
-  sparkle(site.at([0, 2.92, 0], { scale: 0.18 }), GOLD)
+  site.at([0, 1.95, 0.13], { scale: [1, 1, 3] }).glowing.frame(GOLD, [0, 0, 0], 0.2, 0.04)
+  site.ball(GOLD, [0, 2.85, 0], 0.1)
 }
 
 export function topiary(site: Site): void {
-  site.lathe(STONE[2], [0.3, 0], [0.18, 0.12], [0.4, 0.45], [0, 0.45])
-  const leaves = ({ y }: { y: number }): ReturnType<typeof tone> => tone(HEDGE, 0.2 + y * 0.45)
-  site.lathe(leaves, [0.2, 0.4], [0.36, 0.62], [0, 1.7])
-  site.fine.tube(
-    leaves,
-    [0.19, 0.15, 0.04],
-    ...times(16, (step) => polar(step * 72, 0.27 - step * 0.016, 0.55 + step * 0.072))
+  site.lathe(STONE[2], [0.3, 0], [0.18, 0.12], [0.36, 0.42], [0, 0.42])
+  site.tube(ROOF[0], [0.05], [0, 0.4, 0], [0, 1.5, 0])
+  site.ball(rising(HEDGE[1], HEDGE[2], 0.7, 1.3), [0, 0.85, 0], [0.42, 0.33, 0.42])
+  site.ball(rising(HEDGE[1], HEDGE[2], 1.3, 1.8), [0, 1.5, 0], [0.27, 0.23, 0.27])
+  bearings(7).forEach((bearing, index) =>
+    site.fine.glowing.ball(GOLD, polar(bearing, 0.4, 0.8 + (index % 2) * 0.17), 0.05)
   )
-  sparkle(site.at([0, 1.82, 0], { scale: 0.14 }), MOONLIGHT)
 }
 
 export function crystalBall(site: Site): void {

@@ -1,6 +1,8 @@
 import { TAU } from '@modules/math/scalar'
 import { weld } from '../../kit/geometry'
+import { gem } from '../../kit/ornaments'
 import { mix } from '../../kit/paint'
+import type { Point } from '../../kit/points'
 import { sheet } from '../../kit/shapes'
 import { rising, tone } from '../../scenery/colours'
 import { cutout } from '../../scenery/landforms'
@@ -30,8 +32,33 @@ export function lancet(site: Site): void {
   site.fine.at([0, -0.15, 0], { scale: [1.4, 1.22, 1] }).add(STONE[0], cutout(LANCET, 0.2))
 }
 
-/** A tower that rises from the mist to its eaves at `height`, under a swept roof and a crescent. */
-export function spire(site: Site, radius: number, height: number): void {
+/** A roof a metre in radius that curls over like a magician's hat, with a light at its tip. */
+export function curledRoof(site: Site): void {
+  const slates = rising(ROOF[1], ROOF[2], 0.3, 2.8)
+  const tip: Point = [1.25, 2.35, 0]
+  site.lathe(slates, [1.1, 0], [1.45, 0.05], [0.8, 0.42])
+  site.tube(
+    slates,
+    [0.9, 0.56, 0.32, 0.15, 0.02],
+    [0, 0.25, 0],
+    [-0.08, 1.3, 0],
+    [0.15, 2.3, 0],
+    [0.75, 2.7, 0],
+    tip
+  )
+  site.fine.lathe(GOLD, [0.96, 0.3], [0.84, 0.6], [0.6, 0.64])
+  site
+    .at(tip)
+    .glowing.add(rising(GOLD, MOONLIGHT, -0.4, 0.1), gem([0.2, 0.28, 0.2]).translate(0, -0.24, 0))
+}
+
+/** A tower that rises from the mist to its eaves at `height`. */
+export function spire(
+  site: Site,
+  radius: number,
+  height: number,
+  curl = site.oneOf([0, 180])
+): void {
   const top = site.at([0, height, 0], { scale: radius })
   const wall = rising(STONE[0], STONE[2], height - radius * 8, height)
   site.lathe(
@@ -42,16 +69,7 @@ export function spire(site: Site, radius: number, height: number): void {
     [radius * 0.88, height - radius * 0.5],
     [radius * 1.2, height]
   )
-  top.lathe(
-    ({ y }) => tone(ROOF, 0.35 + y * 0.25),
-    [1.15, 0],
-    [1.4, 0.05],
-    [0.7, 0.75],
-    [0.27, 1.6],
-    [0.04, 2.5]
-  )
-  top.fine.hoop(GOLD, 1.36, 0.07, 0.03)
-  crescent(top.at([0, 3, 0], { scale: 0.6, roll: 25 }))
+  curledRoof(top.posed({ turn: curl }))
   lancet(top.at([0, -1.7, 0.84], { scale: 0.5 }))
   lancet(top.fine.posed({ turn: site.random(-45, 45) }).at([0, -3.6, 0.89], { scale: 0.42 }))
 }

@@ -86,10 +86,10 @@ function skull(site: Site): void {
     eye.ball(HOLLOW, [0, 0, 0], [0.36, 0.4, 0.17])
     eye.glowing.ball('#fff0c0', [-0.08, 0.12, 0.15], 0.11)
     site.ball(HOLLOW, [side * 0.28, 0.25, 1.7], 0.11)
-    for (const turn of [15, 42, 70, 98]) {
+    for (const turn of [13, 40]) {
       site
         .at([0, -0.45, 1.15], { turn: side * turn })
-        .ball('#ffffff', [0, 0, 0.76 - turn * 0.001], [0.12, 0.2, 0.1])
+        .ball('#ffffff', [0, 0, 0.76 - turn * 0.001], [0.15, 0.17, 0.1])
     }
   }
   crystal(site.at([0, 1, -0.2], { pitch: -20 }), AMBER, 0.22, 0.8)
@@ -134,6 +134,6 @@ export function gentleGiant(site: Site): void {
       for (const toe of [-0.45, 0, 0.45]) foot.fine.ball(BONE, [toe, 0.15, 0.3], [0.27, 0.3, 0.5])
     }
   }
-  skull(site.at([-7, 7.8, 1.2], { turn: -48, pitch: 8, scale: 1.2 }))
-  site.lamp('#ffd8a0', [-9, 7.5, 5], 5, 7)
+  skull(site.at([-7, 7.8, 1.2], { turn: -48, pitch: 8, scale: 1.2 }).smooth)
+  for (const x of [-8, -3, 1.5, 6]) site.lamp('#fff0c8', [x, 4 - x * 0.3, 6], 9, 10)
 }

@@ -1,8 +1,9 @@
 import { LatheGeometry, Vector2 } from 'three'
 import { TAU } from '@modules/math/scalar'
+import { weld } from '../../kit/geometry'
 import { mix } from '../../kit/paint'
 import { type FlatPoint, through } from '../../kit/points'
-import { lathe } from '../../kit/shapes'
+import { sheet } from '../../kit/shapes'
 import { rising, tone } from '../../scenery/colours'
 import { bearings, polar, radiusOf } from '../../scenery/compass'
 import { banner, fronds, porthole } from '../../scenery/fittings'
@@ -13,15 +14,15 @@ import { BONE, CACTUS, CORAL, GOLD, INDIGO, SANDSTONE, TIMBER, TURQUOISE } from 
 import { bunting, jars } from './props'
 
 const HOODOO = through(
-  [0.42, -0.15],
-  [0.27, 0.18],
-  [0.24, 0.36],
-  [0.16, 0.52],
-  [0.17, 0.66],
-  [0.11, 0.8],
-  [0.27, 0.85],
-  [0.23, 0.97],
-  [0, 1.02]
+  [0.6, -0.15],
+  [0.36, 0.16],
+  [0.3, 0.32],
+  [0.17, 0.44],
+  [0.1, 0.56],
+  [0.3, 0.68],
+  [0.36, 0.8],
+  [0.3, 0.88],
+  [0, 0.9]
 )
 const MESA = through(
   [1.5, -0.2],
@@ -44,13 +45,21 @@ function stripedCanvas(site: Site, stripe: string, ...profile: FlatPoint[]): voi
   })
 }
 
-/** Layered rock, a metre tall. */
+/** Layered rock a metre tall, worn unevenly by the wind. */
 export function rockTower(site: Site, form: 'hoodoo' | 'mesa'): void {
-  const profile = form === 'hoodoo' ? HOODOO : MESA
-  const tower = site.posed({ turn: site.random(0, 360), roll: site.random(-4, 4) })
-  const sides = site.detail(9, 6)
-  profile.slice(1).forEach((top, layer) => {
-    tower.add(tone(SANDSTONE, layer % 2 ? 0.85 : 0.42), lathe([profile[layer], top], sides))
+  const tower = site.posed({ turn: site.random(0, 360), roll: site.random(-7, 7) })
+  const beds = (form === 'hoodoo' ? HOODOO : MESA).map(([radius, height]) => ({
+    radius: radius + tower.random(-0.04, 0.04),
+    height,
+    shift: tower.random(-0.06, 0.06),
+  }))
+  beds.slice(1).forEach((top, layer) => {
+    const face = sheet(site.detail(9, 6), 1, (round, up) => {
+      const { radius, height, shift } = up ? top : beds[layer]
+      const [x, y, z] = polar(-round * 360, radius, height)
+      return [x + shift, y, z]
+    })
+    tower.add(tone(SANDSTONE, layer % 2 ? 0.8 : 0.48), weld(face))
   })
 }
 
@@ -107,6 +116,7 @@ export function camp(site: Site): void {
   tent(site.fine.at([0.5, 0, -4]), INDIGO)
   bunting(site.at([0.2, 5, 0], { roll: -6 }), 6.4)
   jars(site.fine.at([0.4, 0, 2]))
+  for (const x of [-3, 3]) site.lamp('#ffe0b0', [x, 3.5, 6], 10, 9)
   balloon(site.at([6.5, 4, -6], { scale: 1.2 }), INDIGO)
 }
 
@@ -135,13 +145,17 @@ export function oasis(site: Site): void {
       tone(SANDSTONE, site.random(0.3, 0.9))
     )
   const spring = site.at([0, 0, -1]).glowing
-  spring.lathe(rising('#40d0e0', '#f0ffff', 0, 3), [0.7, 0.3], [0.25, 0.9], [0.3, 2.6], [0.7, 3.4])
-  for (const bearing of bearings(6))
-    spring.ball(
-      rising('#90e8f0', '#ffffff', 3, 3.9),
-      polar(bearing, 0.65, site.random(3.3, 3.8)),
-      0.55
+  for (const turn of bearings(7)) {
+    const jet = spring.posed({ turn, scale: site.random(0.7, 1.15) })
+    jet.tube(
+      rising('#30c8e0', '#f0ffff', 0.5, 3.6),
+      [0.1, 0.14, 0.2, 0.02],
+      [0, 0, 0],
+      [0.35, 2.9, 0],
+      [1.2, 3.6, 0],
+      [1.9, 2.4, 0]
     )
+  }
   palm(site.at([-4.4, 0, -1]), 5.6, 1.2)
   palm(site.at([-5.2, 0, 0.8]), 3.6, -1)
   palm(site.at([4, 0, -2]), 6.2, -0.9)

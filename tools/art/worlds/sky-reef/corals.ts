@@ -1,3 +1,4 @@
+import type { BufferGeometry, Color, Vector3 } from 'three'
 import { weld } from '../../kit/geometry'
 import { type FlatPoint, through } from '../../kit/points'
 import { sheet } from '../../kit/shapes'
@@ -17,11 +18,10 @@ export function coralFan(site: Site, palette: Palette, cup = 0.2): void {
     const [x, y] = spoke((across - 0.5) * (70 + 70 * out), reach)
     return [x, y, cup * (out * out * 2 - out) + pleat * 0.05 * out]
   })
-  const shade = (point: { length(): number }, { x }: { x: number }): ReturnType<typeof tone> =>
-    tone(palette, point.length() * 0.85 + x * 0.1)
+  const shade = (point: Vector3): Color => tone(palette, point.length() * 0.85)
   site.add(
-    (point, normal, index) =>
-      shade(point, normal).multiplyScalar((index % (columns + 1)) % 2 ? 1.1 : 0.68),
+    (point, _normal, index) =>
+      shade(point).multiplyScalar((index % (columns + 1)) % 2 ? 1.1 : 0.68),
     fan.clone()
   )
   site.add(shade, weld(fan.scale(-1, 1, 1)))
@@ -57,7 +57,7 @@ export function sponges(site: Site, palette: Palette): void {
   bearings(4, site.random(0, 90)).forEach((turn, index) => {
     const height = 1 - index * 0.17
     const tube = site
-      .thinned(index)
+      .thinned(index, 3)
       .posed({ turn })
       .at([0, 0, 0.13], { pitch: 5 + index * 6 })
     tube.lathe(
@@ -88,7 +88,7 @@ export function kelp(site: Site, palette: Palette = LAGOON): void {
 /** A sandy top at y = 0, on a rock that tapers to nothing below. */
 export function floatingRock(site: Site, radius: number): void {
   const phase = site.random(0, 6)
-  const lumpy = (sides: number, profile: FlatPoint[]): ReturnType<typeof sheet> =>
+  const lumpy = (sides: number, profile: FlatPoint[]): BufferGeometry =>
     sheet(sides, profile.length - 1, (round, up) => {
       const [reach, height] = profile[Math.round(up * (profile.length - 1))]
       return polar(
@@ -103,7 +103,7 @@ export function floatingRock(site: Site, radius: number): void {
   )
   site.faceted.add(({ y }) => tone(ROCK, 0.9 + y / radius / 2), root)
   site.add(
-    SAND,
+    rising(LAGOON[1], SAND, -0.06 * radius, 0.02 * radius),
     weld(
       lumpy(
         site.sides(radius * 0.6, 6),
@@ -119,13 +119,11 @@ export function garden(site: Site, radius: number, count: number, size: number):
   const firstColour = Math.floor(site.random(0, CORALS.length))
   for (let index = 0; index < count; index++) {
     const bearing = Math.ceil(index / 2) * (index % 2 ? 1 : -1) * (290 / count)
-    const spot = site
-      .thinned(Math.floor(index / 3), 9)
-      .at(polar(bearing, radius), {
-        turn: site.random(-25, 25),
-        roll: -bearing * 0.07,
-        scale: size * (1 - Math.abs(bearing) / 230),
-      })
+    const spot = (index < 3 ? site : site.fine).at(polar(bearing, radius), {
+      turn: site.random(-25, 25),
+      roll: -bearing * 0.07,
+      scale: size * (1 - Math.abs(bearing) / 230),
+    })
     kinds[index % kinds.length](spot, CORALS[(firstColour + index) % CORALS.length])
   }
 }

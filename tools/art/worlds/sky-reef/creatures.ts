@@ -1,3 +1,4 @@
+import type { Color } from 'three'
 import { weld } from '../../kit/geometry'
 import { cushion } from '../../kit/ornaments'
 import { mix } from '../../kit/paint'
@@ -27,7 +28,7 @@ export function jellyfish(site: Site, palette: Palette): void {
     const [radius, height] = BELL[Math.round(up * (BELL.length - 1))]
     return polar(-round * 360, radius, height || (Math.round(round * sides) % 2) * -0.06)
   })
-  site.glowing.add(({ y }) => tone(palette, 0.5 + y * 1.2), weld(bell))
+  site.glowing.add(({ y }) => tone(palette, 0.38 + y * 1.3), weld(bell))
   bearings(5).forEach((bearing, index) => {
     const strand = times(5, (step) =>
       polar(
@@ -43,18 +44,16 @@ export function jellyfish(site: Site, palette: Palette): void {
 export function jellyLamp(site: Site, palette: Palette): void {
   const jelly = site.at([0, site.random(2.3, 2.7), 0], { roll: site.random(-14, 14) })
   jellyfish(jelly, palette)
-  jelly.halo(BLUSH, [0, 0.15, 0], 0.85, 0.4)
+  jelly.halo(BLUSH, [0, 0.15, 0], 0.85, 0.25)
   jelly.lamp(BLUSH, [0, 0, 0.4], 3, 5)
 }
 
 export function shoal(site: Site, palette: Palette, count: number): void {
   sunflower(count, Math.sqrt(count) * 0.5).forEach(([x, y], index) => {
-    const fish = site
-      .thinned(index)
-      .at([x * 1.9, y * 0.8 - x * 0.3, site.random(-1, 1)], {
-        roll: -10,
-        scale: site.random(0.6, 0.85),
-      }).glowing
+    const fish = site.thinned(index).at([x * 1.9, y * 0.8 - x * 0.3, site.random(-1, 1)], {
+      roll: -10,
+      scale: site.random(0.6, 0.85),
+    }).glowing
     fish.add(rising(palette[2], palette[1], -0.25, 0.05), cushion(FISH_BODY, 0.12, 2))
     fish.add(palette[0], cushion(FISH_TAIL, 0.03, 2))
     fish.disc(INK, [-0.27, 0.06, 0.12], 0.05)
@@ -84,7 +83,7 @@ export function skyTurtle(site: Site): void {
       .at(polar(bearing, 2.12, 0.78), { turn: 180 - bearing, pitch: -34 })
       .ball(LAGOON[1], [0, 0, 0], [0.66, 0.58, 0.2])
   site.tube(skin, [0.8, 0.65], [-2.4, -0.2, 0], [-3.4, 0, 0.2], [-3.9, 0.6, 0.4])
-  const head = site.at([-4.1, 0.9, 0.5], { turn: -22, scale: 1.2 })
+  const head = site.at([-4.1, 0.9, 0.5], { turn: -22, scale: 1.2 }).smooth
   head.ball(skin, [0, 0, 0], 1)
   smile(head)
   for (const side of [-1, 1]) {
@@ -95,24 +94,23 @@ export function skyTurtle(site: Site): void {
       .at([2.4, -0.3, side * 1.2], { roll: -18, turn: -side * 20 })
       .ball(skin, [0.9, 0, 0], [1.1, 0.45, 0.2])
   }
-  garden(site.at([0, 1.35, 0]), 1.2, 5, 2.8)
-  site.lamp(PEARL, [-3, 1.5, 5], 5, 8)
+  garden(site.at([0, 1.35, 0.3]), 1.3, 5, 2.4)
+  site.lamp(PEARL, [-3, 1.5, 5], 7, 8)
+  site.lamp(PEARL, [0.5, 3, 4], 7, 8)
 }
 
 export function skyWhale(site: Site): void {
-  const skin = (_position: unknown, { y }: { y: number }): ReturnType<typeof mix> =>
-    mix(PEARL, '#4878e0', y * 2.5 + 1.6)
+  const skin = (upwards: number): Color => mix(PEARL, '#4878e0', upwards * 2.5 + 1.6)
   site
     .posed({ roll: 90 })
-    .lathe(
-      (position, { x }) => skin(position, { y: x }),
-      [0.72, -1],
-      [1, 0],
-      [1, 0.7],
-      [0.7, 1.35],
-      [0, 1.65]
-    )
-  site.tube(skin, [0.78, 0.45, 0.14], [0.8, 0, 0], [1.9, 0.1, 0], [2.7, 0.8, 0])
+    .lathe((_position, { x }) => skin(x), [0.72, -1], [1, 0], [1, 0.7], [0.7, 1.35], [0, 1.65])
+  site.tube(
+    (_position, { y }) => skin(y),
+    [0.78, 0.45, 0.14],
+    [0.8, 0, 0],
+    [1.9, 0.1, 0],
+    [2.7, 0.8, 0]
+  )
   for (const roll of [5, 95])
     site.at([2.65, 0.75, 0], { roll }).ball('#4878e0', [0.5, 0, 0], [0.65, 0.27, 0.1])
   site.at([0, -0.4, 0.9], { roll: -40 }).ball('#4878e0', [0.5, 0, 0], [0.7, 0.27, 0.12])

@@ -31,7 +31,8 @@ export function conchLight(site: Site): void {
   lantern.lathe(LAGOON[1], [0.6, -0.2], [1.25, 0.15], [1.2, 0.35], [0, 0.35])
   lantern.glowing.ball(rising('#ffd070', '#fffce8', 0.4, 1.2), [0, 1, 0], 0.72)
   lantern.lathe(LAGOON[1], [0, 1.45], [1, 1.45], [0.35, 1.95], [0, 2.7])
-  lantern.halo('#ffd890', [0, 1, 0], 2)
+  lantern.halo('#ffd890', [0, 1, 0], 2, 0.35)
+  site.lamp(PEARL, [0.5, 3, 5], 7, 9)
   coralFan(site.at([-2.6, 0, -1.2], { roll: 16, scale: 4.3 }), LILAC)
   staghorn(site.at([3.2, 0, 0], { roll: -10, scale: 3.8 }), MANGO)
   sponges(site.at([-3.1, 0, 2], { scale: 1.8 }), LAGOON)
@@ -41,7 +42,7 @@ export function conchLight(site: Site): void {
 export function clam(site: Site): void {
   coralFan(site.at([0, 0.1, -0.45], { pitch: -14, scale: 1.15 }), LILAC, 0.3)
   coralFan(site.at([0, 0.12, -0.45], { pitch: -90, turn: 180, scale: 1.15 }), LILAC, 0.2)
-  site.glowing.ball(
+  site.smooth.glowing.ball(
     (_position, { x, y }) => mix('#f890d0', '#ffffff', 0.5 + (x * 0.6 + y) * 0.55),
     [0, 0.42, 0.1],
     0.26
@@ -62,7 +63,7 @@ export function cloudPuff(site: Site): void {
       scale: x ? site.random(0.55, 0.75) : 1,
     })
     billow.glowing.lathe(
-      ({ y }, normal) => tone(['#b898e0', '#ffc8dc', '#fff8ec'], 0.25 + y * 0.85 + normal.y * 0.1),
+      ({ y }, normal) => tone(['#8c80dc', '#e8a8dc', '#ffe8dc'], 0.15 + y * 0.85 + normal.y * 0.1),
       [0.75, -0.35],
       [1, 0],
       [0.88, 0.38],

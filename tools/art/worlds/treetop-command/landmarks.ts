@@ -97,11 +97,26 @@ export function headquarters(site: Site): void {
   perch.lamp('#ffb890', [-1.2, 2.6, 1.2], 3, 4)
 }
 
+function airship(site: Site): void {
+  const envelope = site.posed({ roll: -90 })
+  envelope.lathe(CREAM, [0, -3], [0.8, -2], [1.35, -0.5], [1.4, 0.6], [1.1, 1.7])
+  envelope.lathe(ORANGE, [1.1, 1.7], [0.65, 2.3], [0, 2.6])
+  envelope.hoop(TEAL, 1.36, 0.09, -0.5)
+  for (const turn of bearings(4))
+    envelope.posed({ turn }).ball(ORANGE, [0.9, -2.4, 0], [0.65, 0.5, 0.08])
+  site.block(TEAL, [0.2, -1.65, 0], [1.9, 0.75, 0.9])
+  for (const x of [-0.35, 0.2, 0.75]) porthole(site.at([x, -1.68, 0.47]), 0.17, NAVY)
+  site.lamp('#ffb890', [1, 0.5, 3.6], 7, 7)
+}
+
 export function landingPad(site: Site): void {
   platform(site, 3.2, '#46508c')
   site.glowing.add(AMBER, annulus(2.4, 2.6, 28).translate(0, 0.05, 0))
   site.tube(BARK, [1.8, 1.1, 1.2], [1, -20, 0], [-0.5, -8, 0], [0, -1, 0])
   site.lamp('#ffb060', [0, 1, 0], 1.5, 4)
+  site.at([-1.6, 0, -2.2]).lathe(NAVY, [0.45, 0], [0.16, 0.8], [0.08, 5])
+  site.glowing.ball(AMBER, [-1.6, 5, -2.2], 0.2)
+  airship(site.at([-3.9, 4.7, -2.2], { scale: 0.88, roll: 4 }))
 }
 
 export function blossomLodge(site: Site): void {

@@ -22,12 +22,12 @@ export function railing(
     if (isOpen && isNear(bearing - step / 2, gaps, gapWidth)) continue
     const post = site.at(polar(bearing, radius))
     post.tube(WOOD, site.detail([0.12, 0.085, 0.1], [0.11]), [0, 0, 0], [0, 0.72, 0])
-    post.lathe(CREAM, [0.09, 0.68], [0.14, 0.77], [0.1, 0.87], [0, 0.91])
+    post.ball(CREAM, [0, 0.79, 0], 0.135)
     if (isOpen) continue
     for (const height of [0.34, 0.65]) {
       site.tube(
         ROPE,
-        [0.032],
+        [site.detail(0.032, 0.045)],
         polar(bearing, radius, height),
         polar(bearing + step / 2, radius, height - site.detail(0.07, 0)),
         polar(bearing + step, radius, height)
