@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     justifyContent: 'center',
-    backgroundColor: `${COLORS.ink}A6`,
+    backgroundColor: `${COLORS.ink}80`,
   },
   edge: { borderLeftWidth: 3, borderColor: COLORS.brass },
   meter: { flex: 1 },

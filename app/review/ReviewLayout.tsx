@@ -56,8 +56,8 @@ export function ReviewLayout({
       <View style={[styles.body, isLandscape && styles.row]}>
         {!isLandscape && <View style={styles.art}>{art}</View>}
         <Panel accent={accent} style={styles.frame}>
-          <View style={styles.clip}>
-            <View style={[styles.picture, { width: pictureWidth(layout) }]}>{picture}</View>
+          <View style={[styles.clip, { width: pictureWidth(layout) }]}>
+            <View style={styles.picture}>{picture}</View>
             {strip && <View style={styles.strip}>{strip}</View>}
           </View>
           {isLandscape && <BackDisc style={styles.back} />}
