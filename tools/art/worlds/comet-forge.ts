@@ -31,7 +31,7 @@ import {
   starHammer,
 } from './comet-forge/landmarks'
 import { anvil, basalt, boiler, brazier, gear, oreCart } from './comet-forge/machinery'
-import { BASALT, BRASS, COMET, COPPER, FIRE, IRON, STEEL } from './comet-forge/palette'
+import { BRASS, COMET, COPPER, FIRE, IRON, STEEL } from './comet-forge/palette'
 
 const LAVA_LEVEL = -1.7
 const PLATE_RADIUS = 0.66
