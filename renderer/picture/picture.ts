@@ -9,6 +9,7 @@ import type { ReadAsset } from '@stage/assets/assetShelf'
 import { contentsOf } from '@stage/contents'
 import { createStage } from '@stage/createStage'
 import { loadFonts } from './fonts'
+import { createFxaa } from './fxaa'
 import { createOverlays } from './overlays'
 import { bestSmoothing, STAGE_PAINTERS } from './stagePainters'
 
@@ -51,6 +52,8 @@ export async function openPicture(
   const paintStage = STAGE_PAINTERS[smoothing](renderer, stage)
   const overlays = createOverlays(renderer, scene)
   const pixels = new Uint8Array(MOVIE_SIZE.width * MOVIE_SIZE.height * 4)
+  const smoothEdges = smoothing === 'fxaa' ? createFxaa(pixels, MOVIE_SIZE.width) : null
+  let drawnIndex: number | null = null
   // A context can be lost and restored between two frames, and what it held is gone all the same.
   let wasLost = false
   renderer.domElement.addEventListener('webglcontextlost', () => (wasLost = true))
@@ -82,16 +85,28 @@ export async function openPicture(
     if (titles) overlays.titles(titles)
     if (darkness > 0) overlays.darken(darkness)
     overlays.endFrame()
+    drawnIndex = index
+  }
+
+  function readFrame(index: number): void {
+    if (drawnIndex !== index) drawLayers(index)
     gl.readPixels(0, 0, MOVIE_SIZE.width, MOVIE_SIZE.height, gl.RGBA, gl.UNSIGNED_BYTE, pixels)
+    // GL works on the next frame while this one is smoothed, converted and encoded.
+    drawLayers(index + 1)
+    gl.flush()
+    if (layersAt(timing, frameTimeMs(index)).actionMs !== null) smoothEdges?.()
   }
 
   return {
     canvas: renderer.domElement,
     draw(index) {
-      checked(() => drawLayers(index))
+      checked(() => readFrame(index))
       return pixels
     },
-    drawPoster: () => checked(() => drawAction(timing.actionMs * POSTER_SHARE, null)),
+    drawPoster() {
+      drawnIndex = null
+      checked(() => drawAction(timing.actionMs * POSTER_SHARE, null))
+    },
     dispose() {
       stage.dispose()
       renderer.dispose()

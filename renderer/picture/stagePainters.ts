@@ -1,9 +1,7 @@
 import { DepthTexture, type WebGLRenderer, WebGLRenderTarget } from 'three'
-import { FullScreenQuad } from 'three/examples/jsm/postprocessing/Pass.js'
 import { MOVIE_SIZE } from '@config/movieFormat'
 import type { Smoothing } from '@modules/rendering/protocol'
 import type { Stage } from '@stage/createStage'
-import { createFxaaMaterial } from './fxaa'
 
 /** Draws what the stage shows onto the canvas. `stillView` names a camera that is at rest. */
 export type PaintStage = (stillView: string | null) => void
@@ -16,7 +14,7 @@ function multisample(renderer: WebGLRenderer, stage: Stage): PaintStage {
   }
 }
 
-/** Without one both are dear, so edges are filtered and a still camera's world is drawn once. */
+/** Without one both are dear, so edges are left to FXAA and a still camera's world is drawn once. */
 function fxaa(renderer: WebGLRenderer, stage: Stage): PaintStage {
   const { width, height } = MOVIE_SIZE
   const [draft, kept] = [0, 1].map(() => {
@@ -26,7 +24,7 @@ function fxaa(renderer: WebGLRenderer, stage: Stage): PaintStage {
     renderer.initRenderTarget(target)
     return target
   })
-  const filter = new FullScreenQuad(createFxaaMaterial(draft.texture))
+  const gl = renderer.getContext() as WebGL2RenderingContext
   let keptView: string | null = null
 
   function draw(target: WebGLRenderTarget, parts: { scenery: boolean; action: boolean }): void {
@@ -45,8 +43,9 @@ function fxaa(renderer: WebGLRenderer, stage: Stage): PaintStage {
       renderer.copyTextureToTexture(kept.depthTexture!, draft.depthTexture!)
     }
     draw(draft, { scenery: !stillView, action: true })
+    renderer.state.bindFramebuffer(gl.DRAW_FRAMEBUFFER, null)
+    gl.blitFramebuffer(0, 0, width, height, 0, 0, width, height, gl.COLOR_BUFFER_BIT, gl.NEAREST)
     renderer.setRenderTarget(null)
-    filter.render(renderer)
   }
 }
 

@@ -15,6 +15,9 @@ const ASSETS = path.join(__dirname, '../../assets')
 /** WebCodecs needs a secure address. The request for it is answered here, and never sent. */
 const ADDRESS = 'https://localhost/'
 
+/** As large as Review shows the page on a phone. */
+export const PREVIEW_SIZE = { width: 384, height: 216 }
+
 export type RenderOptions = Pick<RenderJob, 'smoothing' | 'onProgress'>
 
 let bundled: Promise<string> | undefined
@@ -62,12 +65,7 @@ export async function renderTake(
 ): Promise<void> {
   const browser = await launchChromium()
   try {
-    await renderTakeIn(
-      await browser.newPage({ viewport: { width: 384, height: 216 } }),
-      take,
-      outFile,
-      options
-    )
+    await renderTakeIn(await browser.newPage({ viewport: PREVIEW_SIZE }), take, outFile, options)
   } finally {
     await browser.close()
   }
