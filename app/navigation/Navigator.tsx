@@ -6,6 +6,7 @@ import { ActivityIndicator, Platform, StyleSheet } from 'react-native'
 import { OverlayHost } from '@components/ui/OverlayHost'
 import { Screen } from '@components/ui/Screen'
 import { COLORS } from '@constants/theme'
+import { GateProvider } from '../gate/GateProvider'
 import { ignoreCoveredScreens } from './ignoreCoveredScreens'
 import type { Routes } from './routes'
 import { SCREENS } from './screens'
@@ -25,24 +26,26 @@ export function Navigator(): ReactElement {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
       <OverlayHost>
-        <Stack.Navigator
-          initialRouteName="Home"
-          UNSTABLE_router={ignoreCoveredScreens}
-          screenLayout={({ children }) => <Suspense fallback={loading}>{children}</Suspense>}
-          screenOptions={({ route }) => ({
-            headerShown: false,
-            cardStyle: styles.card,
-            gestureEnabled: Platform.OS === 'ios' && SWIPE_BACK.includes(route.name),
-          })}
-        >
-          {Object.entries(SCREENS).map(([name, component]) => (
-            <Stack.Screen
-              key={name}
-              name={name as keyof Routes}
-              component={component as ComponentType}
-            />
-          ))}
-        </Stack.Navigator>
+        <GateProvider>
+          <Stack.Navigator
+            initialRouteName="Home"
+            UNSTABLE_router={ignoreCoveredScreens}
+            screenLayout={({ children }) => <Suspense fallback={loading}>{children}</Suspense>}
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              cardStyle: styles.card,
+              gestureEnabled: Platform.OS === 'ios' && SWIPE_BACK.includes(route.name),
+            })}
+          >
+            {Object.entries(SCREENS).map(([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name as keyof Routes}
+                component={component as ComponentType}
+              />
+            ))}
+          </Stack.Navigator>
+        </GateProvider>
       </OverlayHost>
     </NavigationContainer>
   )

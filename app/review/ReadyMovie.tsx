@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { VideoView } from 'expo-video'
 import Download from 'lucide-react-native/icons/download'
+import Share2 from 'lucide-react-native/icons/share-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
@@ -13,6 +14,7 @@ import { useAppSelector } from '@hooks/useStore'
 import { formatClock } from '@modules/text/clock'
 import { selectIsReadOnly } from '@state/selectors'
 import type { ScreenProps } from '../navigation/routes'
+import { useShareMovie } from '../share/useShareMovie'
 import { ChangeButton } from './ChangeButton'
 import { DiscardButton } from './DiscardButton'
 import { FailedMovie } from './FailedMovie'
@@ -31,6 +33,12 @@ export function ReadyMovie({ movie, scene }: ReadyMovieProps): ReactElement {
   const navigation = useNavigation<ScreenProps<'Review'>['navigation']>()
   const isReadOnly = useAppSelector((state) => selectIsReadOnly(state, scene.id))
   const { player, isUnplayable } = usePlayback(movie, useIsFocused())
+  const share = useShareMovie(movie.id)
+
+  function handleShare(): void {
+    player.pause()
+    share.open()
+  }
 
   if (isUnplayable) return <FailedMovie movie={movie} scene={scene} trouble="unplayable" />
   return (
@@ -68,7 +76,17 @@ export function ReadyMovie({ movie, scene }: ReadyMovieProps): ReactElement {
         size="large"
         onPress={() => navigation.popTo('Home')}
       />
+      {share.sheet}
       <View style={styles.row}>
+        <Button
+          label={t('review.ready.share')}
+          icon={Share2}
+          tone="blue"
+          size="medium"
+          stacked
+          onPress={handleShare}
+          style={styles.choice}
+        />
         {!isReadOnly && <ChangeButton movie={movie} style={styles.choice} />}
         <DiscardButton movie={movie} stacked style={styles.choice} />
       </View>

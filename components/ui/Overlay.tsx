@@ -8,6 +8,8 @@ import { OverlayContext } from './OverlayHost'
 interface OverlayProps {
   label: string
   onClose(): void
+  /** Hears a keyboard, in a browser. Enter on a focused button is left to that button. */
+  onKey?(key: string): void
   /** Places the children in the window. */
   style: StyleProp<ViewStyle>
   children: ReactNode
@@ -18,13 +20,14 @@ function takeFocus(scrim: View | null): void {
   scrim?.focus()
 }
 
-function Modal({ label, onClose, style, children }: OverlayProps): ReactElement {
+function Modal({ label, onClose, onKey, style, children }: OverlayProps): ReactElement {
   useAndroidBack(onClose)
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={label}
+      onKeyDown={({ nativeEvent }) => onKey?.(nativeEvent.key)}
       onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
       style={[styles.modal, style]}
     >

@@ -16,6 +16,7 @@ interface SheetProps {
   /** A bubble that floats at the top edge, and moves nothing. */
   tip?: ReactNode
   onClose(): void
+  onKey?(key: string): void
   children: ReactNode
 }
 
@@ -24,6 +25,7 @@ function Window({
   leading,
   tip,
   onClose,
+  onKey,
   isDocked,
   children,
 }: SheetProps & { isDocked: boolean }): ReactElement {
@@ -33,6 +35,7 @@ function Window({
     <Overlay
       label={title}
       onClose={onClose}
+      onKey={onKey}
       style={[
         isDocked ? styles.bottom : styles.middle,
         { paddingTop: Math.max(insets.top, SPACE.s) },
