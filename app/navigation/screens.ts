@@ -1,6 +1,10 @@
 import { type ComponentType, lazy } from 'react'
 import { HomeScreen } from '../home/HomeScreen'
+import { PackDetailScreen } from '../packs/PackDetailScreen'
+import { PacksScreen } from '../packs/PacksScreen'
 import { ReviewScreen } from '../review/ReviewScreen'
+import { PrivacyScreen } from '../settings/PrivacyScreen'
+import { SettingsScreen } from '../settings/SettingsScreen'
 import { TitleEditorScreen } from '../title-editor/TitleEditorScreen'
 import { WorldPickerScreen } from '../world-picker/WorldPickerScreen'
 import type { Routes, ScreenProps } from './routes'
@@ -11,6 +15,13 @@ export const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>
   WorldPicker: WorldPickerScreen,
   TitleEditor: TitleEditorScreen,
   Review: ReviewScreen,
+  Packs: PacksScreen,
+  PackDetail: PackDetailScreen,
+  Settings: SettingsScreen,
+  Privacy: PrivacyScreen,
+  Licences: lazy(async () => ({
+    default: (await import('../settings/LicencesScreen')).LicencesScreen,
+  })),
   Perform: lazy(async () => ({
     default: (await import('../perform/PerformScreen')).PerformScreen,
   })),

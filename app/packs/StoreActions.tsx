@@ -1,0 +1,96 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
+import Store from 'lucide-react-native/icons/store'
+import { type ReactElement, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button } from '@components/ui/Button'
+import { Panel } from '@components/ui/Panel'
+import { Text } from '@components/ui/Text'
+import { Tip } from '@components/ui/Tip'
+import type { Pack, PackState } from '@config/types/content'
+import { SPACE } from '@constants/theme'
+import { useGate } from '@context/GateContext'
+import { useServices } from '@context/ServicesContext'
+import { useSound } from '@context/SoundContext'
+import { useAppDispatch } from '@hooks/useStore'
+import { buyPack, restorePurchases } from '@state/workflows/purchases'
+
+/** Nothing, where there is a store. */
+export function NoStore(): ReactElement | null {
+  const { t } = useTranslation()
+  if (useServices().billing) return null
+  return (
+    <Panel accent="brass" style={styles.noStore}>
+      <Text type="heading" color="brass">
+        {t('packs.noStore')}
+      </Text>
+      <Tip icon={Store} color="soft" message={t('packs.noStoreHint')} />
+    </Panel>
+  )
+}
+
+interface StoreActionsProps {
+  pack: Pack
+  state: PackState
+}
+
+export function StoreActions({ pack, state }: StoreActionsProps): ReactElement {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const askGrownUp = useGate()
+  const sound = useSound()
+  const { billing } = useServices()
+  const [price, setPrice] = useState<string>()
+  const [isRestoring, setRestoring] = useState(false)
+
+  useEffect(() => {
+    // Without a price Buy still works, since the store's own sheet shows it.
+    billing?.getProducts().then(
+      ({ products }) => setPrice(products.find(({ id }) => id === pack.productId)?.price),
+      () => {}
+    )
+  }, [billing, pack])
+
+  async function buy(): Promise<void> {
+    if (await dispatch(buyPack(pack.id))) sound.playEffect('success')
+  }
+
+  async function handleRestore(): Promise<void> {
+    setRestoring(true)
+    await dispatch(restorePurchases())
+    setRestoring(false)
+  }
+
+  if (state === 'owned')
+    return (
+      <Panel>
+        <Tip icon={CircleCheck} color="mint" message={t('packs.yours')} />
+      </Panel>
+    )
+  if (!billing) return <NoStore />
+  return (
+    <>
+      <Button
+        label={t('packs.buy')}
+        hint={price ? t('packs.priceHint', { price }) : t('gate.title')}
+        icon={ShoppingBag}
+        tone="brass"
+        size="large"
+        busy={state === 'purchasing'}
+        disabled={isRestoring}
+        onPress={() => askGrownUp(() => void buy())}
+      />
+      <Button
+        label={t('packs.restore')}
+        icon={RefreshCw}
+        busy={isRestoring}
+        disabled={state === 'purchasing'}
+        onPress={() => void handleRestore()}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ noStore: { gap: SPACE.xs } })

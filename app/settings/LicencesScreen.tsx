@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Icon } from '@components/ui/Icon'
+import { Press } from '@components/ui/Press'
+import { Row } from '@components/ui/Row'
+import { Screen } from '@components/ui/Screen'
+import { Dialog } from '@components/ui/Sheet'
+import { Text } from '@components/ui/Text'
+import { CREDITED_WORKS, type LicenceNotice } from '@config/creditedWorks'
+import { SPACE } from '@constants/theme'
+
+const PACKAGES: LicenceNotice[] = require('@assets/licences.json')
+const NOTICES = [...CREDITED_WORKS, ...PACKAGES]
+
+export function LicencesScreen(): ReactElement {
+  const { t } = useTranslation()
+  const [opened, setOpened] = useState<LicenceNotice | null>(null)
+  return (
+    <Screen title={t('settings.licences')}>
+      <FlashList
+        data={NOTICES}
+        keyExtractor={({ name }) => name}
+        ListHeaderComponent={
+          <Text type="prose" style={styles.spaced}>
+            {t('licences.intro')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <Press label={item.name} onPress={() => setOpened(item)} style={styles.spaced}>
+            <Row>
+              <View style={styles.words}>
+                <Text type="small">{item.name}</Text>
+                <Text type="tiny" color="soft">
+                  {item.licence}
+                </Text>
+              </View>
+              <Icon shape={ChevronRight} />
+            </Row>
+          </Press>
+        )}
+      />
+      {opened && (
+        <Dialog title={opened.name} onClose={() => setOpened(null)}>
+          <View tabIndex={0}>
+            <Text selectable type="note" color="soft">
+              {opened.text}
+            </Text>
+          </View>
+        </Dialog>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  spaced: { marginBottom: SPACE.s },
+  words: { flex: 1, paddingLeft: SPACE.xs },
+})

@@ -1,0 +1,68 @@
+import Pointer from 'lucide-react-native/icons/pointer'
+import { type ReactElement, useEffect } from 'react'
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import Animated, {
+  cancelAnimation,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated'
+import { COLORS, glow, RADIUS } from '@constants/theme'
+import { Icon } from './ui/Icon'
+
+export const HAND_SIZE = 52
+
+const MOTIONS = {
+  /** Up from where it is put, again and again. */
+  drag: { x: 70, y: -190, durationMs: 1300, comesBack: false },
+  /** Pokes at what is above it. */
+  tap: { x: 0, y: -14, durationMs: 380, comesBack: true },
+}
+
+interface PointingHandProps {
+  motion: keyof typeof MOTIONS
+  testID: string
+  style: StyleProp<ViewStyle>
+}
+
+/** Shows a gesture without words. It takes no touches, and keeps still under reduced motion. */
+export function PointingHand({ motion, testID, style }: PointingHandProps): ReactElement {
+  const { x, y, durationMs, comesBack } = MOTIONS[motion]
+  const isStill = useReducedMotion()
+  const progress = useSharedValue(0)
+  const moved = useAnimatedStyle(() => ({
+    transform: [{ translateX: x * progress.get() }, { translateY: y * progress.get() }],
+  }))
+
+  useEffect(() => {
+    if (isStill) return
+    progress.set(withDelay(400, withRepeat(withTiming(1, { duration: durationMs }), -1, comesBack)))
+    return () => cancelAnimation(progress)
+  }, [isStill, progress, durationMs, comesBack])
+
+  return (
+    <Animated.View testID={testID} aria-hidden style={[styles.hand, style, moved]}>
+      <Icon shape={Pointer} size={32} color="ink" />
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  hand: {
+    position: 'absolute',
+    zIndex: 1,
+    width: HAND_SIZE,
+    height: HAND_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 3,
+    borderColor: COLORS.brass,
+    backgroundColor: COLORS.white,
+    boxShadow: glow(COLORS.ink),
+    pointerEvents: 'none',
+  },
+})
