@@ -34,7 +34,7 @@ export function EmptyHome({ onNewScene, onPacks, onSettings }: Destinations): Re
         <SetAsideNotice />
         <Panel style={styles.invitation}>
           <Text type="title" centered style={styles.words}>
-            {t('home.empty')}
+            {t('home.empty').replace('– ', '–\n')}
           </Text>
           <Button
             label={t('home.newScene')}
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.l,
   },
   invitation: { padding: SPACE.l, gap: SPACE.l },
-  words: { maxWidth: 240, alignSelf: 'center' },
+  words: { maxWidth: 290, alignSelf: 'center' },
   others: { flexDirection: 'row', gap: SPACE.m },
   other: { flex: 1 },
 })

@@ -9,7 +9,7 @@ import { MovieCard } from './MovieCard'
 import { SectionHeading } from './SectionHeading'
 
 const POSTER_HEIGHT = 76
-const TITLE_ROOM = 30
+const TITLE_ROOM = 34
 
 interface MovieShelfProps {
   movies: Movie[]
@@ -31,7 +31,6 @@ export function MovieShelf({ movies }: MovieShelfProps): ReactElement {
           horizontal
           data={movies}
           keyExtractor={({ id }) => id}
-          showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.posters}
           renderItem={({ item }) => <MovieCard movie={item} posterHeight={POSTER_HEIGHT} />}
         />

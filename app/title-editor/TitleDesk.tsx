@@ -18,6 +18,9 @@ import { PartSwitch } from './PartSwitch'
 import { useTitleForm } from './TitleForm'
 import { TitlePreview } from './TitlePreview'
 
+/** The header, the switch between the parts, and the gaps round them. */
+const ABOVE_PREVIEW = 156
+
 const PARTS = [
   { value: 'crawl', icon: ScrollText },
   { value: 'credits', icon: Award },
@@ -30,7 +33,8 @@ interface TitleDeskProps {
 /** In portrait the preview scrolls away with the form, which leaves the fields room above a keyboard. */
 export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
   const { t } = useTranslation()
-  const { isLandscape } = useLayout()
+  const { isLandscape, height, insets } = useLayout()
+  const widestPreview = ((height - insets.top - insets.bottom - ABOVE_PREVIEW) * 16) / 9
   const { submitForm } = useTitleForm()
   const [part, setPart] = useState<TitlePart>('crawl')
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
@@ -43,13 +47,13 @@ export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
         value={part}
         onChange={setPart}
       />
-      <TitlePreview part={part} />
+      <TitlePreview key={part} part={part} />
     </>
   )
 
   return (
     <Screen style={isLandscape && styles.sideBySide}>
-      <View style={isLandscape && styles.side}>
+      <View style={isLandscape && [styles.side, { maxWidth: widestPreview }]}>
         <ScreenHeader
           title={t('titleEditor.title')}
           action={
