@@ -25,7 +25,7 @@ function collect({ dependencies = {} }: Manifest): void {
     const manifest = manifestIn(folder)
     const licence = manifest.license ?? ''
     const texts = readdirSync(folder)
-      .filter((file) => /^(licen[cs]e|copying|notice)/i.test(file))
+      .filter((file) => /^(licen[cs]e(?!s)|copying|notice)/i.test(file))
       .map((file) =>
         readFileSync(path.join(folder, file), 'utf8')
           .trim()
