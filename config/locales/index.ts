@@ -1,4 +1,5 @@
 import en from './en.json'
+import es from './es.json'
 import ru from './ru.json'
 
-export const STRINGS = { en, ru }
+export const STRINGS = { en, ru, es }
