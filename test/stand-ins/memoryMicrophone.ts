@@ -1,20 +1,11 @@
-import type { Recording } from '@modules/sound/wav'
-import type { Microphone, MicrophoneListener } from '@services/microphone'
+import type { Microphone } from '@services/microphone'
 
-/** A microphone that is always allowed, and hears what a test says. */
-export function createMemoryMicrophone() {
-  const listeners = new Set<MicrophoneListener>()
-  const microphone: Microphone = {
+/** A microphone in a silent room. The recorder's own tests use the double of expo-audio. */
+export function createMemoryMicrophone(): Microphone {
+  return {
     access: async () => 'granted',
     requestAccess: async () => 'granted',
-    async open(listener) {
-      listeners.add(listener)
-      return { close: async () => void listeners.delete(listener) }
-    },
+    open: async () => ({ close: async () => {} }),
     openSettings: null,
-  }
-  return {
-    ...microphone,
-    hear: (piece: Recording) => listeners.forEach((listener) => listener.onSound(piece)),
   }
 }

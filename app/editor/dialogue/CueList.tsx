@@ -15,11 +15,9 @@ import { Text } from '@components/ui/Text'
 import { Tool } from '@components/ui/Tool'
 import type { DialogueCue } from '@config/types/scene'
 import { SPACE } from '@constants/theme'
-import { useSound } from '@context/SoundContext'
-import { useAppDispatch } from '@hooks/useStore'
 import { moveCue, removeCue } from '@modules/scene/dialogue'
-import { editScene } from '@state/workflows/editing'
 import { useEditor } from '../EditorContext'
+import { useEdit } from '../useEdit'
 import { CueOptions } from './CueOptions'
 import { useLines } from './useLines'
 
@@ -27,15 +25,13 @@ import { useLines } from './useLines'
 export function CueList(): ReactElement {
   const { t } = useTranslation()
   const { scene, readOnly } = useEditor()
-  const dispatch = useAppDispatch()
-  const sound = useSound()
+  const edit = useEdit()
   const lines = useLines()
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
 
   function handleDelete(cueId: string): void {
     if (cueId === lines.playingId) lines.stop()
-    if (dispatch(editScene(scene.id, (before) => removeCue(before, cueId))))
-      sound.playEffect('remove')
+    edit((before) => removeCue(before, cueId), 'remove')
   }
 
   function renderCue(cue: DialogueCue, handle: ReactElement): ReactElement {
@@ -94,9 +90,7 @@ export function CueList(): ReactElement {
           keyOf={({ id }) => id}
           nameOf={(cue) => lines.labelsOf(cue).words}
           renderRow={renderCue}
-          onMove={(from, to) =>
-            dispatch(editScene(scene.id, (before) => moveCue(before, from, to)))
-          }
+          onMove={(from, to) => edit((before) => moveCue(before, from, to))}
           scrollRef={scrollRef}
           gap={SPACE.xs}
           disabled={readOnly}

@@ -9,17 +9,16 @@ import { Text } from '@components/ui/Text'
 import { Toggle } from '@components/ui/Toggle'
 import type { Scene } from '@config/types/scene'
 import { SPACE } from '@constants/theme'
-import { useAppDispatch } from '@hooks/useStore'
-import { editScene } from '@state/workflows/editing'
 import { useEditor } from '../EditorContext'
+import { useEdit } from '../useEdit'
 
 export function CueOptions(): ReactElement {
   const { t } = useTranslation()
   const { scene, readOnly } = useEditor()
-  const dispatch = useAppDispatch()
+  const edit = useEdit()
 
   function change(options: Partial<Pick<Scene, 'cueMode' | 'captionsEnabled'>>): void {
-    dispatch(editScene(scene.id, (before) => ({ ...before, ...options })))
+    edit((before) => ({ ...before, ...options }))
   }
 
   return (

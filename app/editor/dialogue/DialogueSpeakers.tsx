@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.s,
   },
   faces: { flexDirection: 'row', paddingHorizontal: SPACE.s, paddingTop: 10 },
-  record: { width: 140, minHeight: 60, marginTop: SPACE.xs },
+  record: { width: 132, minHeight: 60, marginTop: SPACE.xs },
 })

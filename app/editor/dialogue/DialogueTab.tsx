@@ -2,7 +2,7 @@ import Film from 'lucide-react-native/icons/film'
 import ListOrdered from 'lucide-react-native/icons/list-ordered'
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more'
 import Mic from 'lucide-react-native/icons/mic'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IconTile } from '@components/ui/IconTile'
@@ -19,9 +19,13 @@ import { LineLibrary } from './LineLibrary'
 
 export function DialogueTab(): ReactElement {
   const { t } = useTranslation()
-  const { scene } = useEditor()
+  const { scene, select } = useEditor()
   const { isLandscape } = useLayout()
   const { speaker, list, showList } = useDialogue()
+  const speakerId = speaker?.id ?? null
+
+  // The ring on the stage shows who gets the next line.
+  useEffect(() => select(speakerId), [select, speakerId])
 
   if (!speaker) {
     return (

@@ -12,11 +12,9 @@ import { MODELS } from '@config/catalog/models'
 import type { Placement } from '@config/types/scene'
 import { SPACE } from '@constants/theme'
 import { useServices } from '@context/ServicesContext'
-import { useSound } from '@context/SoundContext'
-import { useAppDispatch } from '@hooks/useStore'
 import { addCue, filmLine, type Line, voiceLine } from '@modules/scene/dialogue'
-import { editScene } from '@state/workflows/editing'
 import { useEditor } from '../EditorContext'
+import { useEdit } from '../useEdit'
 import { ClipSheet } from './ClipSheet'
 import { useLines } from './useLines'
 
@@ -30,20 +28,15 @@ export function LineLibrary({ source, speaker }: LineLibraryProps): ReactElement
   const { t } = useTranslation()
   const { scene, readOnly } = useEditor()
   const { system } = useServices()
-  const dispatch = useAppDispatch()
-  const sound = useSound()
+  const edit = useEdit()
   const lines = useLines()
   const [openClipId, setOpenClipId] = useState<string | null>(null)
   const openClip = scene.clips.find(({ id }) => id === openClipId)
   const isFilm = source === 'film'
 
   function handleAdd(id: string, line: Line): void {
-    if (
-      !dispatch(editScene(scene.id, (before) => addCue(before, system.newId(), speaker.id, line)))
-    )
-      return
-    sound.playEffect('place')
-    lines.say(id, line, speaker.id)
+    const isAdded = edit((before) => addCue(before, system.newId(), speaker.id, line), 'place')
+    if (isAdded) lines.say(id, line, speaker.id)
   }
 
   function renderLine({ item: id }: { item: string }): ReactElement {

@@ -14,14 +14,14 @@ import { useAppDispatch, useAppSelector } from '@hooks/useStore'
 import { useTrackPreview } from '@hooks/useTrackPreview'
 import { formatClock } from '@modules/text/clock'
 import { selectOwnedPackIds } from '@state/selectors'
-import { editScene } from '@state/workflows/editing'
 import { useEditor } from '../EditorContext'
+import { useEdit } from '../useEdit'
 import { MusicRow } from './MusicRow'
 
 export function MusicTab(): ReactElement {
   const { t } = useTranslation()
   const { scene } = useEditor()
-  const dispatch = useAppDispatch()
+  const edit = useEdit()
   const navigation = useNavigation()
   const ownedPackIds = useAppSelector(selectOwnedPackIds)
   const { playingId, isLoading, toggle } = useTrackPreview()
@@ -30,8 +30,7 @@ export function MusicTab(): ReactElement {
   const tracks = [...TRACKS.all.filter((track) => !isLocked(track)), ...TRACKS.all.filter(isLocked)]
 
   function choose(trackId: string | null): void {
-    if (trackId !== scene.trackId)
-      dispatch(editScene(scene.id, (before) => ({ ...before, trackId })))
+    if (trackId !== scene.trackId) edit((before) => ({ ...before, trackId }))
   }
 
   return (

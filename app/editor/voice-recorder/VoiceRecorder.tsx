@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check'
+import MicOff from 'lucide-react-native/icons/mic-off'
 import Pointer from 'lucide-react-native/icons/pointer'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Trash from 'lucide-react-native/icons/trash'
@@ -86,12 +87,13 @@ export function VoiceRecorder({
         title={t('recorder.title')}
         leading={<Face modelId={speaker.modelId} size={50} />}
         tip={
-          recorder.wasTooShort &&
-          !problem && <Bubble icon={Pointer} message={t('recorder.tooShort')} />
+          problem
+            ? draft && <Bubble icon={MicOff} message={t(`recorder.${problem}Title`)} />
+            : recorder.wasTooShort && <Bubble icon={Pointer} message={t('recorder.tooShort')} />
         }
         onClose={draft || live ? () => setLeaving(true) : onClose}
       >
-        {problem ? (
+        {problem && !draft ? (
           <MicrophoneHelp problem={problem} onTryAgain={recorder.askAgain} />
         ) : (
           <View style={[styles.parts, isLandscape && styles.columns]}>
