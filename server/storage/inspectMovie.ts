@@ -1,13 +1,12 @@
 import type { FileHandle } from 'node:fs/promises'
 import { CustomSource, Input, MP4 } from 'mediabunny'
+import { MOVIE_SIZE } from '@config/movieFormat'
 import { MAX_UPLOAD_SECONDS } from '../limits'
 import { Refusal } from '../refusal'
 
 /** The index of the longest movie fits in here several times over. */
 export const HEAD_BYTES = 2 * 1024 * 1024
 
-const WIDTH = 1280
-const HEIGHT = 720
 const BOX_HEADER_BYTES = 16
 const MAX_BOXES = 6
 
@@ -39,8 +38,8 @@ async function readDuration(input: Input): Promise<number | null> {
     (await input.getTracks()).length === 2 &&
     (await audio?.getCodec()) === 'aac' &&
     (await video?.getCodec()) === 'avc' &&
-    (await video.getCodedWidth()) === WIDTH &&
-    (await video.getCodedHeight()) === HEIGHT
+    (await video.getCodedWidth()) === MOVIE_SIZE.width &&
+    (await video.getCodedHeight()) === MOVIE_SIZE.height
   return isOurs ? input.computeDuration() : null
 }
 

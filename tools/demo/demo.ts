@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises'
 import path from 'node:path'
-import { exampleTake } from './exampleTake'
+import { storyTake } from '@test/fixtures/stories'
 import { renderTake } from './renderTake'
 
 async function demo(name: string | undefined): Promise<void> {
@@ -9,7 +9,9 @@ async function demo(name: string | undefined): Promise<void> {
   const outFile = path.resolve(process.env.INIT_CWD ?? '', name)
   await mkdir(path.dirname(outFile), { recursive: true })
   console.info('Making the movie. With no graphics chip, this takes a minute or two.')
-  await renderTake(exampleTake(), outFile, { smoothing: 'multisample' })
+  const { scene, ...take } = storyTake('star-thief')
+  const untitled = { ...scene, crawl: { ...scene.crawl, enabled: false }, creditsEnabled: false }
+  await renderTake({ ...take, scene: untitled }, outFile, { smoothing: 'multisample' })
   console.info(outFile)
 }
 
