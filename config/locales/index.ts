@@ -1,5 +1,6 @@
+import de from './de.json'
 import en from './en.json'
 import es from './es.json'
 import ru from './ru.json'
 
-export const STRINGS = { en, ru, es }
+export const STRINGS = { en, ru, es, de }
