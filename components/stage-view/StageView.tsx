@@ -24,7 +24,7 @@ import type { StageHandle, StagePicture, ViewSize } from '@stage/types'
 import { FrameLoop } from './FrameLoop'
 import { createLiveStage } from './liveStage'
 import { StageCanvas } from './StageCanvas'
-import { StageStatus } from './StageStatus'
+import { StageFailure, StageLoading } from './StageStatus'
 import { useStageContents } from './useStageContents'
 
 interface StageViewProps {
@@ -87,10 +87,18 @@ export function StageView({
     setAttempt(attempt + 1)
   }
 
+  if (status === 'failed') {
+    return (
+      <View style={[styles.failed, style]} onLayout={handleLayout}>
+        <StageFailure onRetry={handleRetry} />
+      </View>
+    )
+  }
+
   const isShowing = isFocused && isForeground && status === 'ready' && size !== null
   return (
     <View style={[styles.view, style]} onLayout={handleLayout} testID="stage-view">
-      <ErrorBoundary key={attempt} fallback={null} onError={() => setHasCrashed(true)}>
+      <ErrorBoundary fallback={null} onError={() => setHasCrashed(true)}>
         <StageCanvas detail={detail}>
           <FrameLoop
             live={live}
@@ -100,17 +108,13 @@ export function StageView({
           />
         </StageCanvas>
       </ErrorBoundary>
-      {status !== 'ready' && (
-        <StageStatus
-          worldId={scene.worldId}
-          hasFailed={status === 'failed'}
-          onRetry={handleRetry}
-        />
-      )}
+      {status === 'loading' && <StageLoading worldId={scene.worldId} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   view: { overflow: 'hidden' },
+  // Raised, because screens lay their gestures over the stage, which would swallow Try again.
+  failed: { zIndex: 1, pointerEvents: 'box-none', alignItems: 'center', justifyContent: 'center' },
 })

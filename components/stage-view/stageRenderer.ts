@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 import { setConsoleFunction, WebGLRenderer, type WebGLRendererParameters } from 'three'
 import type { Detail } from '@stage/contents'
 
-/** Fiber makes a Clock for every canvas, and three warns that Clock is deprecated. */
-const FIBER_CLOCK_WARNING = 'THREE.Clock:'
+/** Fiber makes a deprecated Clock as it opens a canvas, and closes it in a way that expo-gl lacks. */
+const FIBER_WARNINGS = /THREE\.Clock:|WEBGL_lose_context/
 
 setConsoleFunction((level, message, ...details) => {
   // eslint-disable-next-line no-console -- passes on whatever else three has to say
-  if (!message.startsWith(FIBER_CLOCK_WARNING)) console[level](message, ...details)
+  if (!FIBER_WARNINGS.test(message)) console[level](message, ...details)
 })
 
 export class StageRenderer extends WebGLRenderer {

@@ -14,7 +14,7 @@ import { addSpeech } from './speech'
 
 const WIDEST_HAIR_TURN = 0.4
 /** Actors in profile turn their faces this far towards the audience. */
-const CHEAT_OUT = 0.32
+const CHEAT_OUT = 0.4
 
 function addWind(pose: Pose, { wake, turnRate, flight, seed }: FigureFrame, timeMs: number): void {
   const gust = clamp(wake.z * 0.26 - wake.y * 0.22, -0.1, 0.85)

@@ -80,7 +80,7 @@ const clash: Painter = (brushes, effect, color) => {
   air.add(
     SHAPE.burst,
     effect,
-    0.5 * size * pop(progress * 1.5 + 0.09, 0.2),
+    0.4 * size * pop(progress * 1.5 + 0.06, 0.2),
     GOLD,
     1,
     seed + progress * 0.6

@@ -9,8 +9,8 @@ const EDGE_ON = Math.PI / 2
 
 const CONTACT: PoseSketch = {
   ...LUNGE,
-  chest: [0.1, 0.25, 0],
-  head: [-0.2, -0.4, 0],
+  chest: [0, 0.4, 0],
+  head: [-0.2, -0.6, 0],
   cape: [0.6, 0, 0],
   hair: [-0.3, 0, 0],
   leftHand: [0.3, 0, -0.24],
@@ -40,7 +40,7 @@ const CHOP = defineClip(
   [
     SWING_CONTACT_MS,
     'strike',
-    { ...CONTACT, rightHand: [-0.06, 0.12, 0.36], weapon: [0.7, 0, -0.2] },
+    { ...CONTACT, rightHand: [-0.06, 0.04, 0.39], weapon: [0.7, 0, -0.2] },
   ],
   [PARTING_MS, 'jolt', PRESSING],
   [
@@ -78,11 +78,7 @@ const BACKHAND = defineClip(
     },
   ],
   [180, 'jolt', { ...leap(0.07), weapon: [1.4, 2.15, 0] }],
-  [
-    SWING_CONTACT_MS,
-    'strike',
-    { ...CONTACT, rightHand: [0.06, 0.06, 0.36], weapon: [0.75, 0.1, 0] },
-  ],
+  [SWING_CONTACT_MS, 'strike', { ...CONTACT, rightHand: [0.04, 0, 0.39], weapon: [0.75, 0.1, 0] }],
   [PARTING_MS, 'jolt', PRESSING],
   [
     480,

@@ -21,7 +21,7 @@ export function glowingSquare(size: number, colors: readonly string[], extra = '
 /** Crops a cut-out to what it shows, and centres that in a clear box. */
 export function fitInto(cutOut: Buffer, width: number, height: number): Promise<Buffer> {
   return sharp(cutOut)
-    .trim({ threshold: 24 })
+    .trim({ threshold: 8 })
     .resize(width, height, { fit: 'contain', background: 'transparent' })
     .toBuffer()
 }

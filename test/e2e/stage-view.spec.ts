@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test'
+import sharp from 'sharp'
+import { button, expect, openNewScene, test } from './support/app'
+
+test.use({ viewport: { width: 360, height: 640 } })
+
+const stageCanvas = (page: Page) => page.getByTestId('stage-view').locator('canvas')
+
+/** How varied the canvas's pixels are, in bits, with everything over it hidden. A blank one has none. */
+async function varietyOfStage(page: Page) {
+  const style =
+    'body * { visibility: hidden !important } body canvas { visibility: visible !important }'
+  return (await sharp(await page.screenshot({ style })).stats()).entropy
+}
+
+test('the Editor draws its stage again after the GL context is lost', async ({ page }) => {
+  await openNewScene(page)
+  await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
+
+  const lost = await stageCanvas(page).elementHandle()
+  await lost.evaluate((canvas) =>
+    canvas.getContext('webgl2').getExtension('WEBGL_lose_context').loseContext()
+  )
+  await expect.poll(() => lost.evaluate((canvas) => canvas.isConnected)).toBe(false)
+  await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
+})
+
+test.describe('on a device that refuses a GL context', () => {
+  test.use({ expectedProblem: /Error creating WebGL context/ })
+
+  test('the Editor says so, and draws on Try again', async ({ page }) => {
+    await page.addInitScript(() => {
+      const { getContext } = HTMLCanvasElement.prototype
+      HTMLCanvasElement.prototype.getContext = function (kind, options) {
+        return kind === 'webgl2' && !globalThis.hasGl ? null : getContext.call(this, kind, options)
+      }
+    })
+    await openNewScene(page)
+    await expect(page.getByText('The stage didn’t open. Your scene is safe.')).toBeVisible()
+    await page.evaluate('globalThis.hasGl = true')
+    await button(page, 'Try again').click()
+    await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
+  })
+})
