@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: RADIUS.field,
     cursor: 'pointer',
+    // Or a browser takes a quick drag for scrolling.
+    touchAction: 'none',
   },
   disabled: { opacity: DISABLED_OPACITY },
 })

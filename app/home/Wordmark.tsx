@@ -8,7 +8,8 @@ import { Text } from '@components/ui/Text'
 import { COLORS, RADIUS } from '@constants/theme'
 
 // A logo, so it is spelled the same in every language. The play button is its "o".
-const [START, END] = ['Scen', 'naut']
+const START = { text: 'Scen', color: 'white' } as const
+const END = { text: 'naut', color: 'brass' } as const
 
 interface WordmarkProps {
   size: number
@@ -21,7 +22,7 @@ export function Wordmark({ size, style }: WordmarkProps): ReactElement {
   const disc = size * 0.66
   const letters = { fontSize: size, lineHeight: size * 1.2, paddingHorizontal: size / 30 }
 
-  const word = (text: string, color: 'white' | 'brass'): ReactElement => (
+  const word = ({ text, color }: typeof START | typeof END): ReactElement => (
     <View aria-hidden>
       <Text
         type="display"
@@ -39,7 +40,7 @@ export function Wordmark({ size, style }: WordmarkProps): ReactElement {
 
   return (
     <View accessible role="heading" aria-label={t('common.appName')} style={[styles.mark, style]}>
-      {word(START, 'white')}
+      {word(START)}
       <View
         style={[
           styles.disc,
@@ -54,7 +55,7 @@ export function Wordmark({ size, style }: WordmarkProps): ReactElement {
         <Fill tone="crimson" radius={disc / 2} outlined={false} />
         <Icon shape={Play} size={disc * 0.42} filled />
       </View>
-      {word(END, 'brass')}
+      {word(END)}
     </View>
   )
 }

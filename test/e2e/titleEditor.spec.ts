@@ -4,7 +4,8 @@ import { dragByFingers, dragByMouse } from './support/pointers'
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
 const openTitles = (page) => page.getByLabel('Titles', { exact: true }).click()
 
-test.use({ hasTouch: true })
+// The list's library also tries to stop scrolling, which the handle's touch action has ruled out.
+test.use({ hasTouch: true, expectedProblem: /Ignored attempt to cancel a touchmove/ })
 
 test.beforeEach(async ({ page }) => {
   await openNewScene(page)
