@@ -13,6 +13,7 @@ import type { Routes, ScreenProps } from './routes'
 export const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
   Home: HomeScreen,
   WorldPicker: WorldPickerScreen,
+  Editor: lazy(async () => ({ default: (await import('../editor/EditorScreen')).EditorScreen })),
   TitleEditor: TitleEditorScreen,
   Review: ReviewScreen,
   Packs: PacksScreen,

@@ -1,0 +1,104 @@
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { StageView } from '@components/stage-view/StageView'
+import type { Scene } from '@config/types/scene'
+import { COLORS, SPACE } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
+import { useLiveSound } from '@hooks/useLiveSound'
+import { useAppSelector } from '@hooks/useStore'
+import { useViewPoint } from '@hooks/useViewPoint'
+import { addPlacement, findPlacement } from '@modules/scene/placements'
+import type { StageHandle } from '@stage/types'
+import { selectIsReadOnly, selectScene } from '@state/selectors'
+import type { ScreenProps } from '../navigation/routes'
+import { DialogueProvider } from './dialogue/DialogueContext'
+import { Dock } from './dock/Dock'
+import { EditorContext, type Speech } from './EditorContext'
+import { EditorHud } from './EditorHud'
+import { editorLayout, isPaletteTab, type TabName } from './editorLayout'
+import { FirstHints } from './FirstHints'
+import { MuteBanner } from './MuteBanner'
+import { StageContext } from './stage/StageContext'
+import { StageGestures } from './stage/StageGestures'
+import { createStaging } from './stage/staging'
+import { StageShelf } from './StageShelf'
+
+export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement | null {
+  const scene = useAppSelector((state) => selectScene(state, route.params.sceneId))
+  return scene ? <SceneEditor key={scene.id} scene={scene} /> : null
+}
+
+interface SceneEditorProps {
+  scene: Scene
+}
+
+function SceneEditor({ scene }: SceneEditorProps): ReactElement {
+  const readOnly = useAppSelector((state) => selectIsReadOnly(state, scene.id))
+  const sound = useLiveSound()
+  const root = useRef<View>(null)
+  const toViewPoint = useViewPoint(root)
+  const [view, setView] = useState<StageHandle | null>(null)
+  const [staging] = useState(() => createStaging(scene, sound))
+  const [tab, setTab] = useState<TabName>('Cast')
+  const [chosenId, select] = useState<string | null>(null)
+  const [speech, setSpeech] = useState<Speech | null>(null)
+  const [incomingModelId, preload] = useState<string | null>(null)
+  const layout = editorLayout(useLayout(), tab)
+
+  // Undo can take the chosen figure away, or put it back in a hand.
+  const chosen = findPlacement(scene, chosenId)
+  const selectedId = chosen ? (chosen.holderId ?? chosen.id) : null
+  const ringedId = isPaletteTab(tab) || tab === 'Dialogue' ? selectedId : null
+  const stocked = useMemo(
+    () => (incomingModelId ? addPlacement(scene, 'incoming', incomingModelId) : scene),
+    [scene, incomingModelId]
+  )
+  const showSpeech = useCallback(
+    (next: Speech | null) => {
+      staging.setSpeech(next)
+      setSpeech(next)
+    },
+    [staging]
+  )
+
+  useEffect(() => staging.setView(view), [staging, view])
+  useEffect(() => staging.setScene(scene), [staging, scene])
+  useEffect(() => view?.wake(), [view, tab, ringedId])
+  useEffect(() => void sound.prepare(staging.marks().take), [sound, staging])
+
+  return (
+    <EditorContext value={{ scene, readOnly, selectedId, select, showSpeech }}>
+      <StageContext value={{ view, staging, layout, toViewPoint, preload }}>
+        <DialogueProvider>
+          <View ref={root} style={styles.screen}>
+            <StageView
+              ref={setView}
+              scene={stocked}
+              playing={speech !== null}
+              picture={() => ({
+                frame: staging.nextFrame(layout.aspect),
+                ringedIds: [staging.draft()?.ringedId ?? ringedId ?? []].flat(),
+                inset: layout.inset,
+              })}
+              onDrawn={staging.reportDrawn}
+              style={StyleSheet.absoluteFill}
+            />
+            <StageGestures />
+            <EditorHud />
+            <StageShelf tab={tab} />
+            <View style={[styles.banners, layout.stage]}>
+              <MuteBanner />
+            </View>
+            <Dock onTab={setTab} />
+            <FirstHints tab={tab} />
+          </View>
+        </DialogueProvider>
+      </StageContext>
+    </EditorContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.night },
+  banners: { position: 'absolute', gap: SPACE.s, pointerEvents: 'box-none' },
+})

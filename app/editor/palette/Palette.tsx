@@ -1,0 +1,104 @@
+import Globe from 'lucide-react-native/icons/globe'
+import Package from 'lucide-react-native/icons/package'
+import Shapes from 'lucide-react-native/icons/shapes'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { Icon } from '@components/ui/Icon'
+import { Segmented } from '@components/ui/Segmented'
+import { Text } from '@components/ui/Text'
+import { MODELS } from '@config/catalog/models'
+import { WORLDS } from '@config/catalog/worlds'
+import { MAX_PLACEMENTS } from '@config/limits'
+import type { ModelKind } from '@config/types/content'
+import { OUTLINE, SPACE, TARGET } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
+import { useAppSelector } from '@hooks/useStore'
+import type { ViewSize } from '@stage/types'
+import { selectOwnedPackIds } from '@state/selectors'
+import { useEditor } from '../EditorContext'
+import type { Box } from '../editorLayout'
+import { useStage } from '../stage/StageContext'
+import { ModelCard } from './ModelCard'
+
+export type PaletteFilter = 'world' | 'all'
+
+const ROW_CARD = { width: 72, height: 94 }
+const CARD_GAP = 6
+const TALL_DOCK = 380
+
+function gridCard(dock: Box): ViewSize {
+  const isTall = dock.height > TALL_DOCK
+  const columns = isTall ? 3 : 4
+  const width = Math.floor((dock.width - 2 * (OUTLINE + SPACE.s) + CARD_GAP) / columns) - CARD_GAP
+  return { width, height: isTall ? 118 : 80 }
+}
+
+interface PaletteProps {
+  kinds: readonly ModelKind[]
+  filter: PaletteFilter
+  onFilter(filter: PaletteFilter): void
+}
+
+export function Palette({ kinds, filter, onFilter }: PaletteProps): ReactElement {
+  const { t } = useTranslation()
+  const { scene } = useEditor()
+  const { layout } = useStage()
+  const { isLandscape } = useLayout()
+  const ownedPackIds = useAppSelector(selectOwnedPackIds)
+  const worldPackId = WORLDS.get(scene.worldId).packId
+  const cards = MODELS.all
+    .filter(
+      ({ kind, packId }) => kinds.includes(kind) && (filter === 'all' || packId === worldPackId)
+    )
+    .map((model) => ({ model, locked: !ownedPackIds.includes(model.packId) }))
+    .sort((one, other) => Number(one.locked) - Number(other.locked))
+  const size = isLandscape ? gridCard(layout.dock) : ROW_CARD
+  const placed = scene.placements.length
+  const countColor = placed < MAX_PLACEMENTS ? 'soft' : 'brass'
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Segmented
+          label={t('editor.filter')}
+          options={[
+            { value: 'world', label: t('editor.thisWorld'), icon: Globe },
+            { value: 'all', label: t('editor.allPacks'), icon: Package },
+          ]}
+          value={filter}
+          onChange={onFilter}
+          style={styles.filter}
+        />
+        <View
+          accessible
+          role="img"
+          aria-label={t('editor.placed', { placed, limit: MAX_PLACEMENTS })}
+          style={styles.count}
+        >
+          <Icon shape={Shapes} size={18} color={countColor} />
+          <Text type="small" color={countColor}>{`${placed}/${MAX_PLACEMENTS}`}</Text>
+        </View>
+      </View>
+      <ScrollView
+        key={String(isLandscape)}
+        horizontal={!isLandscape}
+        showsHorizontalScrollIndicator={false}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.cards, isLandscape && styles.grid]}
+      >
+        {cards.map((card) => (
+          <ModelCard key={card.model.id} {...card} size={size} />
+        ))}
+      </ScrollView>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: SPACE.s, paddingHorizontal: SPACE.s, paddingTop: SPACE.s },
+  filter: { flex: 1 },
+  count: { width: TARGET, alignItems: 'center', justifyContent: 'center' },
+  cards: { flexDirection: 'row', gap: CARD_GAP, padding: SPACE.s },
+  grid: { flexWrap: 'wrap' },
+})

@@ -1,0 +1,17 @@
+import { button, expect } from './app'
+
+export const figure = (page, name) => button(page, `${name} on the stage`)
+
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name, exact: true }).click()
+}
+
+/** Taps cards of the open Cast or Props tab. */
+export async function placeModels(page, ...names) {
+  const counter = page.getByRole('img', { name: 'on the stage' })
+  for (const name of names) {
+    const placed = parseInt(await counter.innerText(), 10)
+    await button(page, name).click()
+    await expect(counter).toHaveText(`${placed + 1}/12`)
+  }
+}
