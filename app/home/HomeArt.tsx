@@ -8,7 +8,7 @@ import { useLayout } from '@hooks/useLayout'
 const { dusk, night } = COLORS
 const LANDSCAPE_ASPECT = 2000 / 1040
 /** How far across the landscape picture the middle of the cast is. */
-const CAST_AT = 0.3
+const CAST_AT = 0.245
 
 /** The cast in full colour, dimmed only where the wordmark and the controls are. */
 export function HomeArt(): ReactElement {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { Movie } from '@config/types/movie'
 import { SPACE } from '@constants/theme'
+import { useScaledList } from '@hooks/useScaledList'
 import { MovieCard } from './MovieCard'
 import { SectionHeading } from './SectionHeading'
 
@@ -17,6 +18,7 @@ interface MovieShelfProps {
 
 export function MovieShelf({ movies }: MovieShelfProps): ReactElement {
   const { t } = useTranslation()
+  const { drawDistance } = useScaledList(movies.length)
   return (
     <View style={styles.shelf}>
       <SectionHeading
@@ -30,6 +32,7 @@ export function MovieShelf({ movies }: MovieShelfProps): ReactElement {
           key={movies[0].id}
           horizontal
           data={movies}
+          drawDistance={drawDistance}
           keyExtractor={({ id }) => id}
           contentContainerStyle={styles.posters}
           renderItem={({ item }) => <MovieCard movie={item} posterHeight={POSTER_HEIGHT} />}

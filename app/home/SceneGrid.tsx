@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { Scene } from '@config/types/scene'
 import { SPACE } from '@constants/theme'
+import { useScaledList } from '@hooks/useScaledList'
 import { useAppSelector } from '@hooks/useStore'
 import { selectScenes } from '@state/selectors'
 import { SceneCard } from './SceneCard'
@@ -28,6 +29,8 @@ export function SceneGrid({ width, banner, bottomRoom }: SceneGridProps): ReactE
   const { t } = useTranslation()
   const navigation = useNavigation()
   const scenes = useAppSelector(selectScenes)
+  const columns = Math.max(2, Math.round(width / CARD_WIDTH))
+  const scaledList = useScaledList(scenes.length, columns)
   const today = useToday()
   const [menuSceneId, setMenuSceneId] = useState<string | null>(null)
   const menuScene = scenes.find(({ id }) => id === menuSceneId)
@@ -47,7 +50,8 @@ export function SceneGrid({ width, banner, bottomRoom }: SceneGridProps): ReactE
         ref={list}
         data={scenes}
         keyExtractor={({ id }) => id}
-        numColumns={Math.max(2, Math.round(width / CARD_WIDTH))}
+        numColumns={columns}
+        {...scaledList}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ ...styles.grid, paddingBottom: bottomRoom }}
