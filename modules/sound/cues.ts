@@ -50,7 +50,7 @@ function timingOf(take: Take): MovieTiming {
 }
 
 function panOf(camera: CameraFrame, point: Vec3): number {
-  return clamp(screenPosition(camera, point).x, -1, 1) * STEREO_WIDTH
+  return clamp(screenPosition(camera, point).x, -STEREO_WIDTH, STEREO_WIDTH)
 }
 
 function dipAt(lines: readonly SpokenLine[], actionMs: number, ms: number): number {

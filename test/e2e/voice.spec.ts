@@ -33,7 +33,7 @@ const choice = (page, name) => page.getByRole('radio', { name, exact: true })
 
 async function openRecorder(page, origin) {
   const { scene } = takeOf({
-    placements: [mark('hero', 'tavi', { x: -2 }), mark('villain', 'morva', { x: 2 })],
+    placements: [mark('hero', 'tavi', { x: -4 }), mark('villain', 'morva', { x: 4 })],
   })
   await storeScenes(page, origin, [{ scene, movies: [] }])
   await page.goto('/')
