@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native'
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { StageView } from '@components/stage-view/StageView'
@@ -5,12 +6,15 @@ import type { Scene } from '@config/types/scene'
 import { COLORS, SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
 import { useLiveSound } from '@hooks/useLiveSound'
-import { useAppSelector } from '@hooks/useStore'
+import { useAppDispatch, useAppSelector } from '@hooks/useStore'
 import { useViewPoint } from '@hooks/useViewPoint'
+import { castOf } from '@modules/performance/cast'
 import { addPlacement, findPlacement } from '@modules/scene/placements'
 import type { StageHandle } from '@stage/types'
 import { selectIsReadOnly, selectScene } from '@state/selectors'
+import { flushSaves } from '@state/workflows/saving'
 import type { ScreenProps } from '../navigation/routes'
+import { CameraMarker } from './cameras/CameraMarker'
 import { DialogueProvider } from './dialogue/DialogueContext'
 import { Dock } from './dock/Dock'
 import { EditorContext, type Speech } from './EditorContext'
@@ -18,9 +22,15 @@ import { EditorHud } from './EditorHud'
 import { editorLayout, isPaletteTab, type TabName } from './editorLayout'
 import { FirstHints } from './FirstHints'
 import { MuteBanner } from './MuteBanner'
+import { ReadOnlyBanner } from './ReadOnlyBanner'
+import { FigureHandles } from './stage/FigureHandles'
+import { FigureTag } from './stage/FigureTag'
+import { SpeechBubble } from './stage/SpeechBubble'
 import { StageContext } from './stage/StageContext'
 import { StageGestures } from './stage/StageGestures'
 import { createStaging } from './stage/staging'
+import { useFraming } from './stage/useFraming'
+import { useThumbnail } from './stage/useThumbnail'
 import { StageShelf } from './StageShelf'
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement | null {
@@ -34,6 +44,7 @@ interface SceneEditorProps {
 
 function SceneEditor({ scene }: SceneEditorProps): ReactElement {
   const readOnly = useAppSelector((state) => selectIsReadOnly(state, scene.id))
+  const dispatch = useAppDispatch()
   const sound = useLiveSound()
   const root = useRef<View>(null)
   const toViewPoint = useViewPoint(root)
@@ -47,7 +58,8 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
 
   // Undo can take the chosen figure away, or put it back in a hand.
   const chosen = findPlacement(scene, chosenId)
-  const selectedId = chosen ? (chosen.holderId ?? chosen.id) : null
+  const selected = chosen?.holderId ? findPlacement(scene, chosen.holderId) : chosen
+  const selectedId = selected?.id ?? null
   const ringedId = isPaletteTab(tab) || tab === 'Dialogue' ? selectedId : null
   const stocked = useMemo(
     () => (incomingModelId ? addPlacement(scene, 'incoming', incomingModelId) : scene),
@@ -65,6 +77,14 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
   useEffect(() => staging.setScene(scene), [staging, scene])
   useEffect(() => view?.wake(), [view, tab, ringedId])
   useEffect(() => void sound.prepare(staging.marks().take), [sound, staging])
+  useFraming(staging, {
+    placements: scene.placements,
+    selected,
+    aspect: layout.aspect,
+    showsCameras: tab === 'Cameras',
+  })
+  useThumbnail(scene, view)
+  useFocusEffect(useCallback(() => () => void dispatch(flushSaves()), [dispatch]))
 
   return (
     <EditorContext value={{ scene, readOnly, selectedId, select, showSpeech }}>
@@ -83,10 +103,21 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
               onDrawn={staging.reportDrawn}
               style={StyleSheet.absoluteFill}
             />
+            {castOf(scene).map((member) => (
+              <FigureTag key={member.mark.id} member={member} />
+            ))}
             <StageGestures />
+            {selected && isPaletteTab(tab) && !readOnly && <FigureHandles mark={selected} />}
+            {tab === 'Cameras' &&
+              !readOnly &&
+              scene.cameras.map(
+                (camera) => camera.enabled && <CameraMarker key={camera.slot} camera={camera} />
+              )}
+            {speech && <SpeechBubble speech={speech} />}
             <EditorHud />
             <StageShelf tab={tab} />
             <View style={[styles.banners, layout.stage]}>
+              {readOnly && <ReadOnlyBanner />}
               <MuteBanner />
             </View>
             <Dock onTab={setTab} />

@@ -4,6 +4,7 @@ import { ActionDiscs } from '@components/ActionDiscs'
 import { ACTIONS } from '@config/types/content'
 import { SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
+import { ShotPicker } from './cameras/ShotPicker'
 import { DialogueSpeakers } from './dialogue/DialogueSpeakers'
 import { useEditor } from './EditorContext'
 import { isPaletteTab, type TabName } from './editorLayout'
@@ -30,6 +31,7 @@ export function StageShelf({ tab }: StageShelfProps): ReactElement {
         />
       )}
       {isPaletteTab(tab) && <StoryOffer />}
+      {tab === 'Cameras' && <ShotPicker />}
       {tab === 'Dialogue' && isLandscape && <DialogueSpeakers />}
     </View>
   )

@@ -25,8 +25,13 @@ export function activateCamera(scene: Scene, slot: CameraSlot): Scene {
   return slot === scene.activeCamera ? switched : { ...switched, activeCamera: slot }
 }
 
+/** A camera that is put somewhere stays there, so it no longer rides on a shoulder. */
 export function moveCamera(scene: Scene, slot: CameraSlot, to: Vec3): Scene {
-  return changeCamera(scene, slot, clampToCameraVolume(to))
+  const { shot } = scene.cameras[slot - 1]
+  return changeCamera(scene, slot, {
+    ...clampToCameraVolume(to),
+    shot: shot === 'shoulder' ? 'close' : shot,
+  })
 }
 
 export function chooseShot(scene: Scene, slot: CameraSlot, shot: Shot): Scene {

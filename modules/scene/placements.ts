@@ -57,9 +57,13 @@ export function putWeaponDown(scene: Scene, characterId: string): Scene {
   return changeMark(scene, weapon.id, { x, z, holderId: null })
 }
 
-/** A hand holds one weapon, so whatever it held is put down. */
+/** A hand holds one weapon, so whatever it held is put down. A camera on the weapon follows its holder. */
 export function handWeapon(scene: Scene, weaponId: string, holderId: string): Scene {
-  return changeMark(putWeaponDown(scene, holderId), weaponId, { holderId, startsOffstage: false })
+  const cameras = scene.cameras.map((camera) =>
+    camera.targetPlacementId === weaponId ? { ...camera, targetPlacementId: holderId } : camera
+  )
+  const emptyHanded = putWeaponDown({ ...scene, cameras }, holderId)
+  return changeMark(emptyHanded, weaponId, { holderId, startsOffstage: false })
 }
 
 /** Who gets a tapped weapon: the chosen character if its hand is free, or the first whose is. */

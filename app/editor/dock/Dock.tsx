@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Panel } from '@components/ui/Panel'
 import { OUTLINE, RADIUS } from '@constants/theme'
+import { CamerasTab } from '../cameras/CamerasTab'
 import { DialogueTab } from '../dialogue/DialogueTab'
 import { useEditor } from '../EditorContext'
 import type { TabName } from '../editorLayout'
@@ -46,6 +47,7 @@ export function Dock({ onTab }: DockProps): ReactElement {
           </Tabs.Screen>
           <Tabs.Screen name="Dialogue" component={DialogueTab} />
           <Tabs.Screen name="Music" component={MusicTab} />
+          <Tabs.Screen name="Cameras" component={CamerasTab} />
           <Tabs.Screen
             name="Titles"
             listeners={{

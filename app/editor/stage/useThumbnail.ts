@@ -1,0 +1,56 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useRef } from 'react'
+import { WORLDS } from '@config/catalog/worlds'
+import type { Frame } from '@config/types/frame'
+import type { Camera, Scene } from '@config/types/scene'
+import { useIsForeground } from '@hooks/useIsForeground'
+import { useAppDispatch } from '@hooks/useStore'
+import type { StageHandle } from '@stage/types'
+import { flushSaves } from '@state/workflows/saving'
+import { saveThumbnail } from '@state/workflows/scenes'
+import { marksEngine } from './tryOut'
+
+const THUMBNAIL = { width: 480, height: 270 }
+const SETTLE_MS = 1500
+
+/** The whole cast, close and from the front, wherever the scene's own cameras point. */
+function groupPhoto(scene: Scene): Frame {
+  const [front] = WORLDS.get(scene.worldId).cameraDefaults
+  const cameras = scene.cameras.map((camera): Camera => ({
+    ...camera,
+    ...front,
+    shot: 'close',
+    targetPlacementId: null,
+  }))
+  return marksEngine({ ...scene, cameras }).frameAt(0)
+}
+
+/** Photographs the scene for Home when its marks have settled, and on the way out. */
+export function useThumbnail(scene: Scene, view: StageHandle | null): void {
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation()
+  const isFocused = useIsFocused()
+  const isForeground = useIsForeground()
+  const { placements } = scene
+  const pictured = useRef(scene.thumbnailPath ? placements : null)
+
+  const photograph = useEffectEvent(async () => {
+    if (!view || pictured.current === placements) return
+    pictured.current = placements
+    const { width, height } = THUMBNAIL
+    const jpeg = await view.snapshot(groupPhoto(scene), width, height).catch(() => null)
+    if (pictured.current !== placements) return
+    if (jpeg) {
+      await dispatch(saveThumbnail(scene.id, jpeg))
+      await dispatch(flushSaves())
+    } else pictured.current = null
+  })
+
+  useEffect(() => {
+    if (!isFocused || !isForeground) return undefined
+    const timer = setTimeout(() => photograph(), SETTLE_MS)
+    return () => clearTimeout(timer)
+  }, [placements, isFocused, isForeground])
+
+  useEffect(() => navigation.addListener('beforeRemove', () => photograph()), [navigation])
+}
