@@ -1,11 +1,15 @@
 import type { FlashListProps } from '@shopify/flash-list'
-import { type ReactElement, useMemo } from 'react'
+import { type ReactElement, useMemo, useState } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { useLayout } from './useLayout'
 
-const LONGEST_ITEM = 200
+/** FlashList's own draw distance. */
+const STEP = 250
 
-type ListProps = Pick<FlashListProps<unknown>, 'CellRendererComponent' | 'drawDistance'>
+type ListProps = Pick<
+  FlashListProps<unknown>,
+  'CellRendererComponent' | 'drawDistance' | 'onScroll'
+>
 
 function cellOf(columns: number): ListProps['CellRendererComponent'] {
   const share = 100 / columns
@@ -17,10 +21,18 @@ function cellOf(columns: number): ListProps['CellRendererComponent'] {
 
 /**
  * In a browser FlashList measures itself after the app is scaled up, so it takes its width and its
- * scroll offset for more than they are. These props size cells by share, and then draw every one.
+ * scroll offset for more than they are. These props size cells by share, and draw further ahead
+ * the further it is scrolled.
  */
-export function useScaledList(count: number, columns = 1): ListProps {
+export function useScaledList(columns = 1): ListProps {
   const { scale } = useLayout()
   const CellRendererComponent = useMemo(() => cellOf(columns), [columns])
-  return { CellRendererComponent, drawDistance: scale > 1 ? count * LONGEST_ITEM : undefined }
+  const [stepsOff, setStepsOff] = useState(0)
+  return {
+    CellRendererComponent,
+    drawDistance: STEP * (1 + 2 * stepsOff),
+    onScroll({ nativeEvent: { contentOffset } }) {
+      setStepsOff(Math.ceil((Math.hypot(contentOffset.x, contentOffset.y) * (scale - 1)) / STEP))
+    },
+  }
 }

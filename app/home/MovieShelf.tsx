@@ -18,7 +18,7 @@ interface MovieShelfProps {
 
 export function MovieShelf({ movies }: MovieShelfProps): ReactElement {
   const { t } = useTranslation()
-  const { drawDistance } = useScaledList(movies.length)
+  const { drawDistance, onScroll } = useScaledList()
   return (
     <View style={styles.shelf}>
       <SectionHeading
@@ -33,6 +33,7 @@ export function MovieShelf({ movies }: MovieShelfProps): ReactElement {
           horizontal
           data={movies}
           drawDistance={drawDistance}
+          onScroll={onScroll}
           keyExtractor={({ id }) => id}
           contentContainerStyle={styles.posters}
           renderItem={({ item }) => <MovieCard movie={item} posterHeight={POSTER_HEIGHT} />}

@@ -30,7 +30,7 @@ export function SceneGrid({ width, banner, bottomRoom }: SceneGridProps): ReactE
   const navigation = useNavigation()
   const scenes = useAppSelector(selectScenes)
   const columns = Math.max(2, Math.round(width / CARD_WIDTH))
-  const scaledList = useScaledList(scenes.length, columns)
+  const scaledList = useScaledList(columns)
   const today = useToday()
   const [menuSceneId, setMenuSceneId] = useState<string | null>(null)
   const menuScene = scenes.find(({ id }) => id === menuSceneId)

@@ -22,8 +22,7 @@ function titlesOfOthers(state: RootState, sceneId: string): string[] {
 }
 
 function defaultTitle(state: RootState, sceneId: string): string {
-  const byLocale: Partial<Record<string, Pick<typeof STRINGS.en, 'storage'>>> = STRINGS
-  const { storage } = byLocale[state.settings.locale] ?? STRINGS.en
+  const { storage } = STRINGS[state.settings.locale]
   return numberedTitle(storage.defaultTitle, titlesOfOthers(state, sceneId))
 }
 

@@ -9,6 +9,14 @@ import { settingsChanged } from '@state/slices/settingsSlice'
 import { createMovie } from '@state/workflows/movies'
 import { press, renderApp, storeScene } from '@test/renderApp'
 
+// Jest lays nothing out, and a list of items with no size would draw them all.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 190, height: 160 }),
+}))
+
 const card = (name) => screen.findByRole('button', { name })
 const titlesIn = (store) => selectScenes(store.getState()).map(({ title }) => title)
 const withDuel = () => renderApp({ prepare: (store) => storeScene(store, { title: 'The Duel' }) })
