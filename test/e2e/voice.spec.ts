@@ -54,6 +54,7 @@ test('acceptance 4: a pilot line sounds filtered in Play, and from its speaker i
   page,
   baseURL,
 }) => {
+  test.slow()
   const loudspeakers = await tapLoudspeakers(page)
   await openRecorder(page, baseURL)
   await button(page, 'Hold to talk').hover()

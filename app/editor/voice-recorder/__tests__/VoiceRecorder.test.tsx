@@ -11,6 +11,8 @@ import { createMemoryFiles } from '@test/stand-ins/memoryFiles'
 
 jest.mock('expo-audio', () => jest.requireActual('@test/doubles/expoAudio'))
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
+// With a cold cache, the first test also compiles the Editor and Play.
+jest.setTimeout(180_000)
 
 const HARDWARE_RATE = 16_000
 const TOO_SHORT = 'Too short – hold to talk'
