@@ -1,7 +1,5 @@
 import { Canvas, type RootState } from '@react-three/fiber'
 import { type CSSProperties, type ReactElement, useState } from 'react'
-import { useWindowDimensions } from 'react-native'
-import { pixelRatioFor } from './quality'
 import { CANVAS_SETTINGS, type StageCanvasProps } from './stageRenderer'
 
 /** The layout size, which a screen's opening animation doesn't change. */
@@ -9,8 +7,7 @@ const MEASURING = { offsetSize: true, scroll: false }
 const FILL: CSSProperties = { position: 'absolute', pointerEvents: 'none' }
 
 /** A browser may never restore a lost context, so a new canvas takes the old one's place. */
-export function StageCanvas({ detail, children }: StageCanvasProps): ReactElement {
-  const { scale } = useWindowDimensions()
+export function StageCanvas({ pixelRatio, children }: StageCanvasProps): ReactElement {
   const [generation, setGeneration] = useState(0)
 
   const handleCreated = ({ gl }: RootState): void => {
@@ -23,7 +20,7 @@ export function StageCanvas({ detail, children }: StageCanvasProps): ReactElemen
     <Canvas
       key={generation}
       {...CANVAS_SETTINGS}
-      dpr={pixelRatioFor(detail, scale)}
+      dpr={pixelRatio}
       resize={MEASURING}
       style={FILL}
       onCreated={handleCreated}

@@ -11,6 +11,7 @@ import {
 import { ErrorBoundary } from 'react-error-boundary'
 import {
   type LayoutChangeEvent,
+  PixelRatio,
   type StyleProp,
   StyleSheet,
   View,
@@ -19,10 +20,12 @@ import {
 import type { Scene } from '@config/types/scene'
 import { useServices } from '@context/ServicesContext'
 import { useIsForeground } from '@hooks/useIsForeground'
+import { useLayout } from '@hooks/useLayout'
 import type { Detail } from '@stage/contents'
 import type { StageHandle, StagePicture, ViewSize } from '@stage/types'
 import { FrameLoop } from './FrameLoop'
 import { createLiveStage } from './liveStage'
+import { pixelRatioFor } from './quality'
 import { StageCanvas } from './StageCanvas'
 import { StageFailure, StageLoading } from './StageStatus'
 import { useStageContents } from './useStageContents'
@@ -52,6 +55,7 @@ export function StageView({
   style,
 }: StageViewProps): ReactElement {
   const { assets } = useServices()
+  const { scale: rootScale } = useLayout()
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
   const live = useMemo(() => createLiveStage((path) => assets.read(path)), [assets])
@@ -99,7 +103,7 @@ export function StageView({
   return (
     <View style={[styles.view, style]} onLayout={handleLayout} testID="stage-view">
       <ErrorBoundary fallback={null} onError={() => setHasCrashed(true)}>
-        <StageCanvas detail={detail}>
+        <StageCanvas pixelRatio={pixelRatioFor(detail, PixelRatio.get()) * rootScale}>
           <FrameLoop
             live={live}
             playing={playing}
@@ -115,6 +119,6 @@ export function StageView({
 
 const styles = StyleSheet.create({
   view: { overflow: 'hidden' },
-  // Raised, because screens lay their gestures over the stage, which would swallow Try again.
+  // Raised, because screens lay their gestures over the stage, which would swallow Retry.
   failed: { zIndex: 1, pointerEvents: 'box-none', alignItems: 'center', justifyContent: 'center' },
 })

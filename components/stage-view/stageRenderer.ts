@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { setConsoleFunction, WebGLRenderer, type WebGLRendererParameters } from 'three'
-import type { Detail } from '@stage/contents'
 
 /** Fiber makes a deprecated Clock as it opens a canvas, and closes it in a way that expo-gl lacks. */
 const FIBER_WARNINGS = /THREE\.Clock:|WEBGL_lose_context/
@@ -16,7 +15,7 @@ export class StageRenderer extends WebGLRenderer {
 }
 
 export interface StageCanvasProps {
-  detail: Detail
+  pixelRatio: number
   children: ReactNode
 }
 

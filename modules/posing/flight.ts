@@ -15,7 +15,7 @@ const HOVERING = createPose({
   rightFoot: [-0.11, 0.01, -0.06],
   leftToe: 0.7,
   rightToe: 0.8,
-  weapon: [0.3, 0, 0.55],
+  weapon: [1.15, -0.35, 0.1],
   mouth: 0.4,
 })
 

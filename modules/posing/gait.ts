@@ -74,11 +74,13 @@ export function addGait(pose: Pose, figure: FigureFrame, grip: Grip): void {
   pose.frown += run * 0.12 * share
   pose.mouth += run * 0.35 * share
 
+  // A lunge has wake but no speed, and must not snap the arms into a stride.
+  const vigour = share * lerp(0.35, 1, smoothstep(0, WALK_SPEED, speed))
   const pump = leftBack * lerp(0.23, 0.3, run)
   const hang = lerp(-0.3, -0.15, run)
-  pull(pose.leftHand, 0.18, hang + pump * run * 0.35, 0.06 + pump, share)
+  pull(pose.leftHand, 0.18, hang + pump * run * 0.35, 0.06 + pump, vigour)
   if (grip === 'bare')
-    return pull(pose.rightHand, -0.18, hang - pump * run * 0.35, 0.06 - pump, share)
-  pull(pose.rightHand, -0.24, -0.17, 0.2 - pump * 0.45, share)
-  pull(pose.weapon, 1.05 + leftBack * 0.14, -0.25, 0.15, share)
+    return pull(pose.rightHand, -0.18, hang - pump * run * 0.35, 0.06 - pump, vigour)
+  pull(pose.rightHand, -0.24, -0.17, 0.2 - pump * 0.45, vigour)
+  pull(pose.weapon, 1.05 + leftBack * 0.14, -0.25, 0.15, vigour)
 }

@@ -28,7 +28,7 @@ test('the Editor draws its stage again after the GL context is lost', async ({ p
 test.describe('on a device that refuses a GL context', () => {
   test.use({ expectedProblem: /Error creating WebGL context/ })
 
-  test('the Editor says so, and draws on Try again', async ({ page }) => {
+  test('the Editor says so, and draws on Retry', async ({ page }) => {
     await page.addInitScript(() => {
       const { getContext } = HTMLCanvasElement.prototype
       HTMLCanvasElement.prototype.getContext = function (kind, options) {
@@ -38,7 +38,7 @@ test.describe('on a device that refuses a GL context', () => {
     await openNewScene(page)
     await expect(page.getByText('The stage didn’t open. Your scene is safe.')).toBeVisible()
     await page.evaluate('globalThis.hasGl = true')
-    await button(page, 'Try again').click()
+    await button(page, 'Retry').click()
     await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
   })
 })

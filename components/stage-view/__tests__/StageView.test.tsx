@@ -3,6 +3,7 @@ import { act, render, screen } from '@testing-library/react-native'
 import { GLView } from 'expo-gl'
 import { createRef, Profiler } from 'react'
 import { I18nextProvider } from 'react-i18next'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
 import { createI18n } from '@app/startup/createI18n'
 import { ServicesContext } from '@context/ServicesContext'
@@ -16,7 +17,7 @@ import { layOut, press, setAppState } from '@test/renderApp'
 import { createMemoryServices } from '@test/stand-ins/memoryServices'
 import { StageView } from '../StageView'
 
-jest.mock('expo-file-system', () => require('@test/doubles/expoFileSystem'))
+jest.mock('expo-file-system', () => jest.requireActual('@test/doubles/expoFileSystem'))
 
 const TAKE = takeOf({ placements: [mark('hero', 'tavi')] })
 const FRAME = createEngine(TAKE).frameAt(0)
@@ -74,7 +75,8 @@ async function openView({
           </SoundProvider>
         </I18nextProvider>
       </Provider>
-    </ServicesContext>
+    </ServicesContext>,
+    { wrapper: SafeAreaProvider }
   )
   await layOut()
   await refresh(3)
@@ -136,7 +138,7 @@ it('turns to the light models when frames are slow, but not for a battery saver 
   expect(read).toHaveBeenLastCalledWith('characters/light/tavi.glb')
 })
 
-it('says so when a model can’t be read, and recovers on Try again', async () => {
+it('says so when a model can’t be read, and recovers on Retry', async () => {
   const read = jest
     .fn(createMemoryServices().assets.read)
     .mockRejectedValueOnce(new Error('Unreadable'))
@@ -145,7 +147,7 @@ it('says so when a model can’t be read, and recovers on Try again', async () =
   await expect(handle.snapshot(FRAME, 32, 18)).rejects.toThrow('failed to load')
   expect(onReady).not.toHaveBeenCalled()
 
-  await press('Try again')
+  await press('Retry')
   await refresh(3)
   expect(screen.queryByRole('alert')).toBeNull()
   expect(onReady).toHaveBeenCalledTimes(1)

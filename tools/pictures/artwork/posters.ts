@@ -16,7 +16,7 @@ const POSTERS: Record<string, StudioShot> = {
   'home-portrait.jpg': {
     width: 960,
     height: 2000,
-    frame: still([TAVI, ZIP, MORVA, SWIFT], camera([0, 1.4, 7.3], [0, 1.3, 0], 58)),
+    frame: still([TAVI, ZIP, MORVA, SWIFT], camera([0, 1.4, 7.6], [0, 1.05, 0], 58)),
   },
   'home-landscape.jpg': {
     width: 2000,
