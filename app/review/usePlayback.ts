@@ -45,5 +45,11 @@ export function usePlayback({ filePath, sizeBytes }: Movie, isFocused: boolean):
     if (isSeen) player.play()
   })
 
+  // The last frame is dark, so the movie waits at its start. Android would play on unless paused.
+  useEventListener(player, 'playToEnd', () => {
+    player.pause()
+    Object.assign(player, { currentTime: 0 })
+  })
+
   return { player, isUnplayable: isMissing || isDamaged }
 }

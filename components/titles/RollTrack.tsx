@@ -45,7 +45,7 @@ function FadingLine({
 export function RollTrack({ roll, head, scale }: RollTrackProps): ReactElement {
   const length = roll.fade.to
   const sliding = useAnimatedStyle(() => ({
-    transform: [{ translateY: (head.get() - length) * scale }],
+    transform: [{ translateY: (length - head.get()) * scale }],
   }))
   return (
     <View style={[styles.across, styles.hinge, tiltStyle(roll, scale)]}>
