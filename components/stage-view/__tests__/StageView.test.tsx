@@ -148,6 +148,7 @@ it('says so when a model can’t be read, and recovers on Retry', async () => {
   expect(onReady).not.toHaveBeenCalled()
 
   await press('Retry')
+  await layOut()
   await refresh(3)
   expect(screen.queryByRole('alert')).toBeNull()
   expect(onReady).toHaveBeenCalledTimes(1)
