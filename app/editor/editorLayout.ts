@@ -29,7 +29,7 @@ const LOW_HUD_HEIGHT = 56
 const SHELF_HEIGHT = 76
 const DOCK_WIDTH = 346
 const DOCK_HEIGHTS = { Cast: 234, Props: 234, Titles: 234, Cameras: 322, Dialogue: 396, Music: 396 }
-const SHORTEST_STAGE = 190
+const SHORTEST_STAGE = { usual: 170, withCameras: 216 }
 /** Five action discs in a row. */
 const NARROWEST_STAGE = 290
 
@@ -50,7 +50,10 @@ function boxes({ width, height, insets, isLandscape }: Layout, tab: TabName): [B
     const dock = { ...below, left: right - dockWidth, width: dockWidth }
     return [hud, dock, { ...below, width: below.width - dockWidth - SPACE.s }]
   }
-  const dockHeight = Math.min(DOCK_HEIGHTS[tab], below.height - SHORTEST_STAGE)
+  const dockHeight = Math.min(
+    DOCK_HEIGHTS[tab],
+    below.height - (tab === 'Cameras' ? SHORTEST_STAGE.withCameras : SHORTEST_STAGE.usual)
+  )
   const dock = { ...below, top: bottom - dockHeight, height: dockHeight }
   return [hud, dock, { ...below, height: below.height - dockHeight - SPACE.s }]
 }

@@ -1,7 +1,7 @@
 import type { CameraFrame } from '@config/types/frame'
 import type { Vec3 } from '@config/types/geometry'
 import { clamp, ease } from '@modules/math/scalar'
-import { pointAlong, pointBetween, withinRadius } from '@modules/math/vector'
+import { pointAlong, withinRadius } from '@modules/math/vector'
 import { PICTURE_ASPECT, screenPosition } from './projection'
 
 /** Where the Editor looks from: angles in radians, and metres from the point it looks at. */
@@ -25,7 +25,7 @@ export const STAGING_ORBIT: Orbit = {
 }
 /** High enough to show the cameras round the cast. */
 export const CAMERA_ORBIT: Orbit = {
-  focus: { x: 0, y: 0, z: 0 },
+  focus: { x: 0, y: 0, z: 1.4 },
   yaw: 0,
   pitch: 0.72,
   distance: 13,
@@ -33,7 +33,7 @@ export const CAMERA_ORBIT: Orbit = {
 }
 
 const LEAN = { share: 0.5, furthest: 0.75, rise: 0.3 }
-const PITCH = { min: 0.1, max: 1.25 }
+const PITCH = { min: 0.12, max: 1.25 }
 /** A view that is wider than this shows more at its sides, and no less in height. */
 const WIDEST_ASPECT = 1.25
 const BACKING_STEP = 0.25
@@ -53,7 +53,11 @@ export function orbitLeaning(orbit: Orbit, { x, y, z }: Vec3): Orbit {
 
 export function easeOrbit(from: Orbit, to: Orbit, share: number): Orbit {
   return {
-    focus: pointBetween(from.focus, to.focus, share),
+    focus: {
+      x: ease(from.focus.x, to.focus.x, share),
+      y: ease(from.focus.y, to.focus.y, share),
+      z: ease(from.focus.z, to.focus.z, share),
+    },
     yaw: ease(from.yaw, to.yaw, share),
     pitch: ease(from.pitch, to.pitch, share),
     distance: ease(from.distance, to.distance, share),

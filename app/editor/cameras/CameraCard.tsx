@@ -2,17 +2,15 @@ import Video from 'lucide-react-native/icons/video'
 import VideoOff from 'lucide-react-native/icons/video-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Card } from '@components/ui/Card'
 import { Icon } from '@components/ui/Icon'
 import { Picture } from '@components/ui/Picture'
 import { Text } from '@components/ui/Text'
 import { Toggle } from '@components/ui/Toggle'
-import { WORLDS } from '@config/catalog/worlds'
 import type { Camera } from '@config/types/scene'
-import { DISABLED_OPACITY, SPACE, TARGET } from '@constants/theme'
+import { COLORS, DISABLED_OPACITY, SPACE, TARGET } from '@constants/theme'
 import { activateCamera, switchCamera } from '@modules/scene/cameras'
-import { useEditor } from '../EditorContext'
 import { useEdit } from '../useEdit'
 
 interface CameraCardProps {
@@ -27,7 +25,6 @@ export function CameraCard({
   still,
 }: CameraCardProps): ReactElement {
   const { t } = useTranslation()
-  const { picturePath } = WORLDS.get(useEditor().scene.worldId)
   const edit = useEdit()
   const name = t('editor.cameras.name', { slot })
   return (
@@ -40,9 +37,11 @@ export function CameraCard({
         onPress={() => edit((scene) => activateCamera(scene, slot))}
         style={styles.fill}
       >
-        <Picture path={picturePath} uri={still} style={[styles.fill, !enabled && styles.off]} />
+        <Picture uri={still} style={[styles.still, !enabled && styles.off]}>
+          {!still && <ActivityIndicator aria-hidden color={COLORS.soft} />}
+        </Picture>
         <View style={styles.foot}>
-          <Icon shape={enabled ? Video : VideoOff} size={18} />
+          <Icon shape={enabled ? Video : VideoOff} size={16} />
           <Text type="heading">{slot}</Text>
         </View>
       </Card>
@@ -59,13 +58,14 @@ export function CameraCard({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  still: { flex: 1, justifyContent: 'center', backgroundColor: COLORS.night },
   off: { opacity: DISABLED_OPACITY },
   foot: {
     height: TARGET - SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
-    paddingLeft: 5,
+    gap: 2,
+    paddingLeft: SPACE.xs,
   },
-  toggle: { position: 'absolute', right: 6, bottom: 0 },
+  toggle: { position: 'absolute', right: 5, bottom: 0 },
 })

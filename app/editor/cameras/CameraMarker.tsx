@@ -20,7 +20,7 @@ import { useEdit } from '../useEdit'
 
 const HEIGHT_STOPS = [0.6, 1.5, 2.5, 4, 6]
 const METRES_PER_PIXEL = 0.03
-const SIGHT_METRES = 2.4
+const SIGHT_METRES = 3
 const HALF = TARGET / 2
 
 interface CameraMarkerProps {
@@ -37,14 +37,11 @@ export function CameraMarker({ camera: { slot, x, y, z } }: CameraMarkerProps): 
 
   function centreIn(drawn: StageQueries): ViewPoint {
     const seen = drawn.project(staging.marks().cameraAt(0, slot).position)
-    return {
-      x: clamp(
-        seen?.x ?? left + (slot * width) / 4,
-        left + HANDLE.width / 2,
-        left + width - HANDLE.width / 2
-      ),
-      y: clamp(seen?.y ?? Infinity, top + HALF, top + height - HANDLE.height - HALF - SPACE.xs),
-    }
+    const down = clamp(seen?.y ?? Infinity, top + HALF, top + height - HANDLE.height - HALF)
+    // The top right corner belongs to the Height handle.
+    const right = left + width - (down < top + HANDLE.height + HALF ? HANDLE.width : 0)
+    const across = seen?.x ?? left + (slot * width) / 4
+    return { x: clamp(across, left + HANDLE.width / 2, right - HANDLE.width / 2), y: down }
   }
 
   function markerPin(drawn: StageQueries): Pin {
@@ -52,21 +49,19 @@ export function CameraMarker({ camera: { slot, x, y, z } }: CameraMarkerProps): 
     return { x: centre.x - HALF, y: centre.y - HALF }
   }
 
-  function heightPin(drawn: StageQueries): Pin {
-    const marker = markerPin(drawn)
-    if (marker.y - HANDLE.height >= top) return { ...marker, y: marker.y - HANDLE.height }
-    return { x: marker.x + (marker.x > left + width / 2 ? -1 : 1) * HANDLE.width, y: top }
-  }
-
   function sightLine(drawn: StageQueries, side: number): Pin | null {
     const { position, target, fov } = staging.marks().cameraAt(0, slot)
     const heading = bearing(position, target) + side * Math.atan(halfHeight(fov) * PICTURE_ASPECT)
     const rise = directionTo(position, target).y * SIGHT_METRES
-    const from = centreIn(drawn)
+    const from = drawn.project(position)
     const to = drawn.project(pointAlong(position, heading, SIGHT_METRES, rise))
-    if (!to) return null
+    if (!from || !to) return null
     const [across, down] = [to.x - from.x, to.y - from.y]
-    return { ...from, turn: Math.atan2(down, across), stretch: Math.hypot(across, down) / TARGET }
+    return {
+      ...centreIn(drawn),
+      turn: Math.atan2(down, across),
+      stretch: Math.hypot(across, down) / TARGET,
+    }
   }
 
   function handleDrag(origin: ViewPoint): Drag | null {
@@ -109,7 +104,7 @@ export function CameraMarker({ camera: { slot, x, y, z } }: CameraMarkerProps): 
         />
       </Pinned>
       {isActive && (
-        <Pinned locate={heightPin} style={styles.above}>
+        <Pinned locate={() => ({ x: left + width - HANDLE.width / 2 - HALF, y: top })}>
           <Handle
             label={t('editor.handles.height')}
             icon={MoveVertical}

@@ -18,6 +18,8 @@ import { marksEngine } from '../stage/tryOut'
 import { useEdit } from '../useEdit'
 import { CameraCard } from './CameraCard'
 
+const FACE_SIZE = 52
+
 export function CamerasTab(): ReactElement {
   const { t } = useTranslation()
   const { scene } = useEditor()
@@ -64,6 +66,7 @@ export function CamerasTab(): ReactElement {
               key={id}
               label={t(MODELS.get(modelId).nameKey)}
               modelId={modelId}
+              size={FACE_SIZE}
               selected={id === targetPlacementId}
               onPress={() => handleFollow(id)}
             />
@@ -71,6 +74,7 @@ export function CamerasTab(): ReactElement {
           <FaceChoice
             label={t('editor.cameras.nobody')}
             icon={Ban}
+            size={FACE_SIZE}
             selected={targetPlacementId === null}
             onPress={() => handleFollow(null)}
           />
