@@ -31,13 +31,10 @@ function Modal({ label, onClose, onKey, style, children }: OverlayProps): ReactE
       onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
       style={[styles.modal, style]}
     >
-      <Pressable
-        ref={takeFocus}
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        style={styles.scrim}
-      />
+      {/* A Pressable that held the focus would take Enter as a press, and close the overlay. */}
+      <View ref={takeFocus} tabIndex={-1} style={styles.scrim}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </View>
       {children}
     </View>
   )
@@ -65,11 +62,11 @@ export function Overlay(props: OverlayProps): null {
 
 const styles = StyleSheet.create({
   modal: { flex: 1 },
+  outside: { flex: 1, cursor: 'auto' },
   scrim: {
     position: 'absolute',
     inset: 0,
     backgroundColor: COLORS.scrim,
-    cursor: 'auto',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
