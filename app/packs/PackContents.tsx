@@ -14,9 +14,11 @@ import { Text } from '@components/ui/Text'
 import { MODELS } from '@config/catalog/models'
 import { TRACKS } from '@config/catalog/tracks'
 import { WORLDS } from '@config/catalog/worlds'
-import type { Pack } from '@config/types/content'
+import type { Model, Pack } from '@config/types/content'
 import { COLORS, OUTLINE, RADIUS, SPACE } from '@constants/theme'
 import { useTrackPreview } from '@hooks/useTrackPreview'
+
+const isCharacter = ({ kind }: Model): boolean => kind === 'character'
 
 interface PackContentsProps {
   pack: Pack
@@ -25,6 +27,15 @@ interface PackContentsProps {
 export function PackContents({ pack }: PackContentsProps): ReactElement {
   const { t } = useTranslation()
   const preview = useTrackPreview()
+  const models = pack.modelIds.map(MODELS.get)
+  const modelTile = (model: Model): ReactElement => (
+    <View key={model.id} style={[styles.tile, isCharacter(model) ? styles.character : styles.prop]}>
+      <Picture path={model.picturePath} style={styles.portrait} />
+      <View style={styles.name}>
+        <FittedText type="tiny">{t(model.nameKey)}</FittedText>
+      </View>
+    </View>
+  )
   return (
     <>
       <View style={styles.row}>
@@ -34,15 +45,9 @@ export function PackContents({ pack }: PackContentsProps): ReactElement {
           </Picture>
         ))}
       </View>
+      <View style={styles.row}>{models.filter(isCharacter).map(modelTile)}</View>
       <View style={[styles.row, styles.wrapping]}>
-        {pack.modelIds.map(MODELS.get).map((model) => (
-          <View key={model.id} style={[styles.tile, styles.model]}>
-            <Picture path={model.picturePath} style={styles.portrait} />
-            <View style={styles.name}>
-              <FittedText type="tiny">{t(model.nameKey)}</FittedText>
-            </View>
-          </View>
-        ))}
+        {models.filter((model) => !isCharacter(model)).map(modelTile)}
       </View>
       <View style={styles.row}>
         {pack.trackIds.map(TRACKS.get).map(({ id, titleKey }) => (
@@ -82,7 +87,8 @@ const styles = StyleSheet.create({
   },
   world: { flex: 1, height: 92, justifyContent: 'flex-end', alignItems: 'flex-start' },
   worldName: { maxWidth: '94%', margin: SPACE.xs },
-  model: { flexGrow: 1, flexBasis: '21%', maxWidth: '23.4%' },
+  character: { flex: 1 },
+  prop: { flexGrow: 1, flexBasis: '21%', maxWidth: '23.4%' },
   portrait: { height: 64 },
   name: { padding: 3 },
   track: { flex: 1 },

@@ -34,9 +34,9 @@ export function PackDetailScreen({ route }: ScreenProps<'PackDetail'>): ReactEle
       {isLandscape && (
         <LinearGradient
           colors={FADE}
-          start={{ x: 0.88, y: 0 }}
+          start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 0 }}
-          locations={[0, 1]}
+          locations={[0.88, 1]}
           style={StyleSheet.absoluteFill}
         />
       )}
