@@ -25,7 +25,7 @@ function problemsIn(platform: string): string[] {
   ].map((problem) => `The ${platform} bundle ${problem}`)
 }
 
-execSync(`npm run export -- --source-maps --output-dir ${OUT}`, {
+execSync(`npm run export -- --source-maps --no-bytecode --no-minify --output-dir ${OUT}`, {
   stdio: ['ignore', 'ignore', 'inherit'],
 })
 const problems = [

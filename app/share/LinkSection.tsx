@@ -74,12 +74,6 @@ export function LinkSection({ movie, onSpent, onClose }: LinkSectionProps): Reac
       </View>
     )
   }
-  if (!isOnline)
-    return (
-      <View style={styles.box}>
-        <Tip icon={WifiOff} message={t('share.offline')} />
-      </View>
-    )
   const { shareUrl, shareExpiresAt } = movie
   if (shareUrl && shareExpiresAt) {
     const date = new Date(shareExpiresAt).toLocaleDateString(i18n.language, {
@@ -113,6 +107,12 @@ export function LinkSection({ movie, onSpent, onClose }: LinkSectionProps): Reac
       </View>
     )
   }
+  if (!isOnline)
+    return (
+      <View style={styles.box}>
+        <Tip icon={WifiOff} message={t('share.offline')} />
+      </View>
+    )
   return (
     <>
       {failure && <Tip icon={TriangleAlert} color="danger" message={t(`share.${failure}`)} />}

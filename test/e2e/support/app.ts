@@ -44,3 +44,9 @@ export async function openNewScene(page, world = 'Tree-top Command') {
   await page.getByRole('button', { name: world }).click()
   await expect(button(page, 'Record')).toBeVisible()
 }
+
+/** Answers the open gate by keyboard. */
+export async function passGate(page) {
+  const [left, right] = (await page.getByText(/\d+ × \d/).innerText()).match(/\d+/g)
+  await page.keyboard.type(`${left * right}\n`)
+}
