@@ -27,7 +27,7 @@ export interface LoadedSound {
 export interface Speaker {
   loadAsset(path: AssetPath): Promise<LoadedSound>
   loadWav(bytes: Uint8Array): Promise<LoadedSound>
-  /** Gives back what it holds of the device, until the next sound plays. */
+  /** Gives back what it holds of the device, until the next sound, and resets the audio mode. */
   rest(): void
   /**
    * Says whether the device is muted, soon and on each change, until the returned function is

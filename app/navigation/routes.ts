@@ -6,7 +6,7 @@ export type Routes = {
   WorldPicker: undefined
   Editor: { sceneId: string }
   TitleEditor: { sceneId: string }
-  Perform: { sceneId: string; mode: ShootMode }
+  Perform: { sceneId: string; mode: ShootMode; hasNewMoves?: boolean }
   Review: { movieId: string }
   Packs: undefined
   PackDetail: { packId: string }

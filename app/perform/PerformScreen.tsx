@@ -7,7 +7,7 @@ import { RecordEntrance } from './record/RecordEntrance'
 import { useKeptTake } from './useKeptTake'
 
 export function PerformScreen({ navigation, route }: ScreenProps<'Perform'>): ReactElement {
-  const { sceneId, mode } = route.params
+  const { sceneId, mode, hasNewMoves } = route.params
   const loadKeptTake = useKeptTake(sceneId)
   const [take, setTake] = useState<Take | null>(null)
   const handleMovie = useCallback(
@@ -23,6 +23,7 @@ export function PerformScreen({ navigation, route }: ScreenProps<'Perform'>): Re
     return <RecordEntrance take={take} onMovie={handleMovie} onLeave={handleLeave} />
   return (
     <PlaySet
+      hasNewMoves={hasNewMoves}
       take={take}
       onMovie={handleMovie}
       onRecord={() => navigation.replace('Perform', { sceneId, mode: 'record' })}

@@ -28,7 +28,7 @@ export function ChangeButton({ movie: { id, sceneId }, style }: ChangeButtonProp
     const take = await dispatch(loadTake(id))
     if (!take) dispatch(noticeShown({ key: 'review.movesLost' }))
     if (take && (await dispatch(keepMoves(sceneId, take.performance)))) {
-      navigation.replace('Perform', { sceneId, mode: 'play' })
+      navigation.replace('Perform', { sceneId, mode: 'play', hasNewMoves: true })
     } else {
       setIsBusy(false)
     }

@@ -14,7 +14,7 @@ interface Playback {
 
 /** Opens a movie and plays it once. It pauses whenever it can't be seen. */
 export function usePlayback({ filePath, sizeBytes }: Movie, isFocused: boolean): Playback {
-  const { files } = useServices()
+  const { files, speaker } = useServices()
   const { uri, isMissing } = useFileUri(filePath)
   const player = useVideoPlayer(uri)
   const isSeen = useIsForeground() && isFocused
@@ -33,6 +33,8 @@ export function usePlayback({ filePath, sizeBytes }: Movie, isFocused: boolean):
 
   // On iOS a video ignores the silent switch unless it is told.
   useEffect(() => void Object.assign(player, { muted: isMuted }), [player, isMuted])
+  // It also leaves the whole app ignoring it.
+  useEffect(() => () => speaker.rest(), [speaker])
 
   useEffect(() => {
     if (!isSeen) player.pause()

@@ -22,3 +22,8 @@ export function sceneFilePath(sceneId: string, kind: SceneFileKind, fileId: stri
 export function sceneIdOfFile(path: string): string {
   return path.split('/')[1]
 }
+
+/** Where a movie's copy under its title lies while other apps read it. */
+export function sharedCopyFolder(moviePath: string): string {
+  return moviePath.replace(/[^/]+$/, 'shared')
+}

@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard'
 import { shareAsync } from 'expo-sharing'
+import { sharedCopyFolder } from '@modules/storage/paths'
 import { movieFileName } from '@modules/text/movieFileName'
 import type { Files } from '../files'
 import type { Sharing } from '../sharing'
@@ -8,8 +9,8 @@ export function createSharing(files: Files): Sharing {
   return {
     async shareMovie(path, title) {
       // The named copy must outlive the sheet, since Android apps read it later. Beside the movie,
-      // it goes with its scene or with the next launch's sweep.
-      const folder = path.replace(/[^/]+$/, 'shared')
+      // it goes with the movie or with the next launch's sweep.
+      const folder = sharedCopyFolder(path)
       const copy = `${folder}/${movieFileName(title)}`
       await files.remove(folder)
       await files.copy(path, copy)

@@ -39,7 +39,11 @@ export function createSpeaker({ files }: Pick<Services, 'assets' | 'files'>): Sp
         },
       }
     },
-    rest: effects.empty,
+    rest() {
+      effects.empty()
+      // It fails only while a call has the audio, and the next rest tries again.
+      enterPlaybackMode().catch(() => {})
+    },
     watchMuted,
   }
 }

@@ -1,6 +1,7 @@
 import { MIN_FREE_BYTES } from '@config/limits'
 import type { Movie, RenderFailure } from '@config/types/movie'
 import type { Take } from '@config/types/performance'
+import { sharedCopyFolder } from '@modules/storage/paths'
 import { NO_LINK } from '@modules/storage/repairs'
 import { takeSchema } from '@modules/storage/takeSchema'
 import { movieTiming } from '@modules/titles/timing'
@@ -99,6 +100,13 @@ export const discardMovie =
     const movie = selectMovie(getState(), movieId)
     if (!movie) return true
     dispatch(movieRemoved(movie))
-    await dispatch(removeDeleted([movie.filePath, movie.posterPath, movie.takePath]))
+    await dispatch(
+      removeDeleted([
+        movie.filePath,
+        movie.posterPath,
+        movie.takePath,
+        sharedCopyFolder(movie.filePath),
+      ])
+    )
     return true
   }

@@ -9,7 +9,7 @@ export interface FilesUnderTest {
 }
 
 // The suite also runs inside a browser page, where there is no `expect`.
-function same(actual: unknown, expected: unknown) {
+export function same(actual: unknown, expected: unknown) {
   const [got, wanted] = [actual, expected].map((value) => JSON.stringify(value))
   if (got !== wanted) throw new Error(`Expected ${wanted}, got ${got}`)
 }

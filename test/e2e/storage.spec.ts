@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test'
 import { FILES_CONTRACT } from '@test/contracts/files'
+import { RECORDS_CONTRACT } from '@test/contracts/records'
 import { openStoragePage, STORAGE_ORIGIN } from './support/storagePage'
 
 test.beforeEach(({ page }) => openStoragePage(page))
@@ -23,6 +24,11 @@ for (const title of Object.keys(FILES_CONTRACT)) {
       return storage.FILES_CONTRACT[title]({ files, reopen: storage.createFiles, fillDisk })
     }, title)
   })
+}
+
+for (const title of Object.keys(RECORDS_CONTRACT)) {
+  test(`records: ${title}`, ({ page }) =>
+    page.evaluate((title) => storage.RECORDS_CONTRACT[title](storage.createRecords), title))
 }
 
 test('records: hold far more than localStorage does', async ({ page }) => {

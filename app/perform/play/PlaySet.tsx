@@ -32,16 +32,21 @@ import { useRehearsal } from './useRehearsal'
 
 interface PlaySetProps {
   take: Take
+  /** The moves have just replaced others, which Undo brings back. */
+  hasNewMoves?: boolean
   onMovie(movieId: string): void
   onRecord(): void
 }
 
-export function PlaySet({ take, onMovie, onRecord }: PlaySetProps): ReactElement {
+export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { isLandscape, width, height } = useLayout()
   const isSmall = Math.max(width, height) < 700
-  const { set, isReadOnly, canUndo, undo, startOver, deleteBlock, finish } = useRehearsal(take)
+  const { set, isReadOnly, canUndo, undo, startOver, deleteBlock, finish } = useRehearsal(
+    take,
+    hasNewMoves ? 1 : 0
+  )
   const { director } = set
   const [showsTimeline, setShowsTimeline] = useState(true)
   const isRunning = useDirected(director, () => director.shoot.phase !== 'paused')

@@ -139,7 +139,7 @@ export function Timeline({
                 {formatClock(spanMs)}
               </Text>
             </View>
-            <ScrollView showsVerticalScrollIndicator={false} style={styles.figures}>
+            <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} style={styles.figures}>
               {figureTracks.map(row)}
             </ScrollView>
             {sceneTracks.map(row)}

@@ -25,13 +25,15 @@ export interface Rehearsal {
 }
 
 /** Play's set, with each pass and each edit of the moves kept as one step of Undo. */
-export function useRehearsal(firstTake: Take): Rehearsal {
+export function useRehearsal(firstTake: Take, earlierSteps: number): Rehearsal {
   const sceneId = firstTake.scene.id
   const dispatch = useAppDispatch()
   const loadKeptTake = useKeptTake(sceneId)
   const isReadOnly = useAppSelector((state) => selectIsReadOnly(state, sceneId))
   const [start, setStart] = useState<{ take: Take; pausedAtMs?: number }>({ take: firstTake })
-  const [steps, setSteps] = useState(0)
+  const [steps, setSteps] = useState(earlierSteps)
+  // The queue's own count, which is right even when a render hasn't caught up.
+  const savedSteps = useRef(earlierSteps)
   const queue = useRef(Promise.resolve())
 
   const keep = useCallback(
@@ -41,7 +43,7 @@ export function useRehearsal(firstTake: Take): Rehearsal {
         const isKept = await dispatch(
           keepMoves(sceneId, moves && hasEvents(moves) ? moves : null, alsoEdit)
         )
-        if (isKept) setSteps((count) => count + 1)
+        if (isKept) setSteps(++savedSteps.current)
       })
     },
     [dispatch, sceneId, isReadOnly]
@@ -69,8 +71,11 @@ export function useRehearsal(firstTake: Take): Rehearsal {
     canUndo: steps > 0,
     undo() {
       pause()
-      setSteps((count) => count - 1)
-      reload(() => dispatch(undoEdit(sceneId)))
+      reload(() => {
+        if (savedSteps.current === 0) return
+        setSteps(--savedSteps.current)
+        dispatch(undoEdit(sceneId))
+      })
     },
     startOver() {
       pause()
