@@ -3,11 +3,24 @@ import { DUELLISTS, takeOf } from '@test/fixtures/takes'
 import { button, expect, passGate, test } from './support/app'
 import { untilSecond } from './support/performing'
 import { dragByMouse } from './support/pointers'
-import { storeScenes } from './support/storagePage'
+import { openStoragePage, storeScenes } from './support/storagePage'
 import { storedFiles, storedRecords, storedTakes } from './support/stored'
 
 const STEPS_FROM_EACH_START = 25
 const STARTS = [[], ['Settings'], ['Packs'], ['Duel'], ['Duel', 'Play'], ['Duel', 'Record']]
+
+/** The monkey may have changed the language. */
+async function relaunchInEnglish(page, baseURL) {
+  await openStoragePage(page, baseURL)
+  await page.evaluate(async () => {
+    const records = storage.createRecords()
+    await records.multiRemove(
+      (await records.getAllKeys()).filter((key) => key.endsWith('settings'))
+    )
+  })
+  await page.goto('/')
+  await expect(button(page, 'New scene')).toBeVisible()
+}
 
 async function startAt(page, baseURL, id, taps) {
   const { scene } = takeOf({
@@ -17,8 +30,7 @@ async function startAt(page, baseURL, id, taps) {
     updatedAt: new Date().toISOString(),
   })
   await storeScenes(page, baseURL, [{ scene, movies: [] }])
-  await page.goto('/')
-  await expect(button(page, 'New scene')).toBeVisible()
+  await relaunchInEnglish(page, baseURL)
   for (const name of taps) await button(page, name === 'Duel' ? scene.title : name).click()
 }
 
@@ -49,8 +61,7 @@ test('random taps and drags on every screen end with no error and no orphan file
     }
   }
 
-  await page.reload()
-  await expect(button(page, 'New scene')).toBeVisible()
+  await relaunchInEnglish(page, baseURL)
   const orphans = async () => {
     const named = JSON.stringify(await storedRecords(page))
     return (await storedFiles(page)).filter((path) => !named.includes(path))

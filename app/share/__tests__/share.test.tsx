@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { selectMovie, selectScene } from '@state/selectors'
 import { createMovie, finishMovie } from '@state/workflows/movies'
 import { UPLOAD_TIMEOUT_MS } from '@state/workflows/sharing'
@@ -7,7 +7,6 @@ import { answerGate } from '@test/gate'
 import { press, renderApp, storeScene } from '@test/renderApp'
 
 afterEach(() => {
-  jest.useRealTimers()
   jest.restoreAllMocks()
 })
 
@@ -87,9 +86,11 @@ test.each([
   async (outcome, message) => {
     const { links, movie } = await openShare()
     links.outcome = outcome
-    jest.useFakeTimers()
-    await press('Create link')
-    await act(() => jest.advanceTimersByTimeAsync(UPLOAD_TIMEOUT_MS))
+    const timers = jest.spyOn(globalThis, 'setTimeout')
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Create link' })))
+    const [runOut] = timers.mock.calls.find(([, delay]) => delay === UPLOAD_TIMEOUT_MS)
+    timers.mockRestore()
+    await act(async () => runOut())
     expect(screen.getByText(message)).toBeOnTheScreen()
     expect([isOffered('Share file'), movie().shareUrl]).toEqual([true, null])
   }
