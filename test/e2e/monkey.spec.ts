@@ -25,7 +25,7 @@ async function relaunchInEnglish(page, baseURL) {
 async function startAt(page, baseURL, id, taps) {
   const { scene } = takeOf({
     id,
-    title: `Duel ${id}`,
+    title: `${id} Duel`,
     placements: DUELLISTS,
     updatedAt: new Date().toISOString(),
   })
