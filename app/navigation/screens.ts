@@ -13,7 +13,7 @@ import type { Routes, ScreenProps } from './routes'
 export const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
   Home: HomeScreen,
   WorldPicker: WorldPickerScreen,
-  Editor: lazy(async () => ({ default: (await import('../editor/EditorScreen')).EditorScreen })),
+  Editor: lazy(async () => ({ default: (await import('./stageScreens')).EditorScreen })),
   TitleEditor: TitleEditorScreen,
   Review: ReviewScreen,
   Packs: PacksScreen,
@@ -24,6 +24,6 @@ export const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>
     default: (await import('../settings/LicencesScreen')).LicencesScreen,
   })),
   Perform: lazy(async () => ({
-    default: (await import('../perform/PerformScreen')).PerformScreen,
+    default: (await import('./stageScreens')).PerformScreen,
   })),
 }
