@@ -57,6 +57,11 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       '@typescript-eslint/no-explicit-any': 'error',
+      // Metro knows an asset by its require call.
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(glb|html|jpg|json|m4a|png|wav)$'] },
+      ],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
