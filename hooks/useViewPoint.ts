@@ -9,13 +9,13 @@ export interface WindowPoint {
 }
 
 /** Turns a gesture's place in the window into layout pixels inside a view, at any screen scale. */
-export function useViewPoint(view: RefObject<View | null>): (touch: WindowPoint) => ViewPoint {
+export function useViewPoint(viewRef: RefObject<View | null>): (touch: WindowPoint) => ViewPoint {
   const { scale } = useLayout()
   return useCallback(
     ({ absoluteX, absoluteY }) => {
-      const { x, y } = view.current?.getBoundingClientRect() ?? { x: 0, y: 0 }
+      const { x, y } = viewRef.current?.getBoundingClientRect() ?? { x: 0, y: 0 }
       return { x: (absoluteX - x) / scale, y: (absoluteY - y) / scale }
     },
-    [view, scale]
+    [viewRef, scale]
   )
 }

@@ -1,4 +1,4 @@
-import { button, expect } from './app'
+import { expect } from './app'
 
 export const choice = (page, name) => page.getByRole('radio', { name, exact: true })
 
