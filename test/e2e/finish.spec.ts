@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright'
 import { STRINGS } from '@config/locales'
 import { TARGET } from '@constants/theme'
 import { DUELLISTS, filmCue, takeOf } from '@test/fixtures/takes'
-import { button, expect, passGate, test } from './support/app'
+import { button, controlsOn, expect, passGate, test } from './support/app'
 import { openTab } from './support/editor'
 import { waitForMovie } from './support/movies'
 import { storeScenes } from './support/storagePage'
@@ -16,7 +16,6 @@ const SIZES = [
   [1280, 800],
   [390, 844],
 ]
-const CONTROLS = ['button', 'radio', 'switch', 'tab', 'slider', 'textbox']
 
 test.use({ locale, viewport: { width: 360, height: 640 }, permissions: [] })
 
@@ -25,8 +24,7 @@ async function faultsOn(page) {
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .setLegacyMode()
     .analyze()
-  const controls = CONTROLS.map((role) => page.getByRole(role)).reduce((all, more) => all.or(more))
-  const small = await controls.evaluateAll(
+  const small = await controlsOn(page).evaluateAll(
     (all, least) =>
       all
         .filter((each) => Math.min(each.offsetWidth, each.offsetHeight) < least)

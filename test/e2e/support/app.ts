@@ -32,6 +32,12 @@ export { expect }
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true })
 
+/** Everything on show that can be pressed, dragged or typed in. */
+export const controlsOn = (page) =>
+  ['button', 'radio', 'switch', 'tab', 'slider', 'textbox']
+    .map((role) => page.getByRole(role))
+    .reduce((all, more) => all.or(more))
+
 export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox()
   return { x: x + width / 2, y: y + height / 2 }
