@@ -10,6 +10,7 @@ import { ServicesContext } from '@context/ServicesContext'
 import { SoundProvider } from '@context/SoundContext'
 import type { Services } from '@services/services'
 import { type AppStore, createStore } from '@state/store'
+import { deviceLocale } from '@state/workflows/launch'
 import { Navigator } from './navigation/Navigator'
 import { Notices } from './Notices'
 import { ScaledRoot } from './ScaledRoot'
@@ -36,7 +37,7 @@ export function createApp(
   store: AppStore = createStore(services)
 ): ComponentType {
   void preventAutoHideAsync()
-  const i18n = createI18n(store)
+  const i18n = createI18n(store, deviceLocale(services.system))
   return function App(): ReactElement {
     return (
       <ServicesContext value={services}>

@@ -5,6 +5,8 @@ import { clamp } from '@modules/math/scalar'
 
 const BASE = { short: 390, long: 844 }
 const LARGEST_SCALE = 1.5
+/** A keyboard or a split screen can leave such a window wider than it is tall. */
+const WIDEST_UPRIGHT_PHONE = 500
 
 /** Sizes are layout pixels. On a large screen the whole app is drawn `scale` times as big. */
 export interface Layout {
@@ -24,7 +26,7 @@ export function useLayout(): Layout {
     return {
       width: width / scale,
       height: height / scale,
-      isLandscape: width > height,
+      isLandscape: width > Math.max(height, WIDEST_UPRIGHT_PHONE),
       scale,
       insets: {
         top: top / scale,

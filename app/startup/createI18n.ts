@@ -2,15 +2,16 @@
 import 'intl-pluralrules'
 import { createInstance, type i18n } from 'i18next'
 import { STRINGS } from '@config/locales'
+import type { Locale } from '@config/types/locale'
 import { selectSettings } from '@state/selectors'
 import type { AppStore } from '@state/store'
 
-/** Translations that follow the language in Settings. */
-export function createI18n(store: AppStore): i18n {
+/** Translations that follow the language in Settings, and are in `firstLocale` until those are read. */
+export function createI18n(store: AppStore, firstLocale: Locale): i18n {
   const locale = (): string => selectSettings(store.getState()).locale
   const instance = createInstance()
   void instance.init({
-    lng: locale(),
+    lng: firstLocale,
     fallbackLng: 'en',
     initAsync: false,
     resources: Object.fromEntries(
