@@ -3,12 +3,8 @@ import { buildSync } from 'esbuild'
 import sharp from 'sharp'
 import { rootMeanSquare } from '@modules/sound/envelope'
 import { samplesIn } from '@modules/sound/samples'
-import { seal } from '@modules/storage/envelope'
-import { sceneFilePath } from '@modules/storage/paths'
-import { NO_LINK } from '@modules/storage/repairs'
-import { movieTiming } from '@modules/titles/timing'
 import { button, expect } from './app'
-import { storeScenes } from './storagePage'
+import { storeScenes, storeTake, unmadeMovie } from './storagePage'
 
 export const SOUND_RATE = 48_000
 const FRAME_SIZE = { width: 160, height: 90 }
@@ -66,23 +62,8 @@ export function loudnessBetween(samples, fromMs, toMs) {
 /** Opens Review on a take whose movie is yet to be made. Retry makes it. */
 export async function openUnmadeMovie(page, origin, take) {
   const { scene } = take
-  const movie = {
-    id: 'movie',
-    sceneId: scene.id,
-    filePath: sceneFilePath(scene.id, 'movie', 'movie'),
-    takePath: sceneFilePath(scene.id, 'take', 'movie'),
-    posterPath: sceneFilePath(scene.id, 'poster', 'movie'),
-    durationMs: movieTiming(take).totalMs,
-    state: 'failed',
-    failure: 'interrupted',
-    ...NO_LINK,
-    createdAt: scene.createdAt,
-  }
-  await storeScenes(page, origin, [{ scene, movies: [movie] }])
-  await page.evaluate(
-    ([file, text]) => storage.createFiles().write(file, new TextEncoder().encode(text)),
-    [movie.takePath, seal(take)]
-  )
+  await storeScenes(page, origin, [{ scene, movies: [unmadeMovie(take)] }])
+  await storeTake(page, take)
   await page.goto('/')
   await page.getByRole('button', { name: new RegExp(`(movie|фильм): ${scene.title}`) }).click()
   await expect(button(page, 'Retry')).toBeVisible()

@@ -2,8 +2,13 @@ import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import type { Page } from '@playwright/test'
 import { buildSync } from 'esbuild'
+import type { Movie } from '@config/types/movie'
+import type { Take } from '@config/types/performance'
 import { seal } from '@modules/storage/envelope'
+import { sceneFilePath } from '@modules/storage/paths'
+import { NO_LINK } from '@modules/storage/repairs'
 import type { SceneRecord } from '@modules/storage/sceneSchema'
+import { movieTiming } from '@modules/titles/timing'
 
 export const STORAGE_ORIGIN = 'http://localhost'
 
@@ -48,5 +53,31 @@ export async function storeScenes(page: Page, origin: string, records: SceneReco
       await records.getAllKeys()
     },
     { rows, paths, picture: readFileSync(PICTURE, 'latin1') }
+  )
+}
+
+/** A movie that Retry makes, once its take is stored. */
+export function unmadeMovie(take: Take): Movie {
+  const { id: sceneId, updatedAt } = take.scene
+  const id = `${sceneId}-movie`
+  return {
+    id,
+    sceneId,
+    filePath: sceneFilePath(sceneId, 'movie', id),
+    takePath: sceneFilePath(sceneId, 'take', id),
+    posterPath: sceneFilePath(sceneId, 'poster', id),
+    durationMs: movieTiming(take).totalMs,
+    state: 'failed',
+    failure: 'interrupted',
+    ...NO_LINK,
+    createdAt: updatedAt,
+  }
+}
+
+/** Call it after `storeScenes`. */
+export async function storeTake(page: Page, take: Take) {
+  await page.evaluate(
+    ([file, text]) => storage.createFiles().write(file, new TextEncoder().encode(text)),
+    [unmadeMovie(take).takePath, seal(take)]
   )
 }
