@@ -71,7 +71,14 @@ export function createStage(readAsset: ReadAsset): Stage {
     loaded = {
       world: keptWorld ?? buildWorldSet(worldAsset, look, scenery, action),
       models: new Map(modelIds.map((id, index) => [id, modelAssets[index]])),
-      brushes: { air, floor, ribbons, look, eye: lens.camera.position },
+      brushes: {
+        air,
+        floor,
+        ribbons,
+        look,
+        eye: lens.camera.position,
+        pictureHeightAt: (point) => lens.pictureHeightAt(point),
+      },
     }
     shelf.keepOnly(paths)
   }

@@ -43,10 +43,15 @@ export class Lens {
     camera.setViewOffset(clearWidth, clearHeight, -inset.left, -inset.top, width, height)
   }
 
-  /** How many layout pixels a metre covers at a position. It is negative behind the camera. */
-  pixelsPerMetre(position: Vec3): number {
+  /** In metres, as far away as a position is. It is negative behind the camera. */
+  pictureHeightAt(position: Vec3): number {
     const depth = -scratch.copy(position).applyMatrix4(this.camera.matrixWorldInverse).z
-    return (this.camera.projectionMatrix.elements[5] * this.height) / 2 / depth
+    return (2 * depth) / this.camera.projectionMatrix.elements[5]
+  }
+
+  /** How many layout pixels a metre covers at a position. */
+  pixelsPerMetre(position: Vec3): number {
+    return this.height / this.pictureHeightAt(position)
   }
 
   project(position: Vec3): ViewPoint | null {

@@ -1,7 +1,7 @@
 import { FALL_MS, GESTURE_MS } from '@config/motion'
 import type { ActEvent, FigureEvent, Performance, Take } from '@config/types/performance'
 import type { CameraSlot } from '@config/types/scene'
-import { slotAt } from '@modules/cameras/cuts'
+import { pacedCuts, slotAt } from '@modules/cameras/cuts'
 import type { CastMember } from '@modules/performance/cast'
 import { scheduleLines } from '@modules/performance/lines'
 import type { Timed } from '@modules/performance/track'
@@ -74,13 +74,15 @@ export function lineBlocks(take: Take): LineBlock[] {
 
 export function cutBlocks(take: Take, endMs: number): CutBlock[] {
   const blocks: CutBlock[] = [{ row: 'cuts', slot: slotAt(take, 0), startMs: 0, endMs, events: [] }]
-  for (const cut of take.performance.cuts) {
+  const { cuts } = take.performance
+  for (const [index, { at }] of pacedCuts(cuts).entries()) {
+    const cut = cuts[index]
     const last = blocks[blocks.length - 1]
-    const slot = slotAt(take, cut.at)
+    const slot = slotAt(take, at)
     if (slot === last.slot) last.events.push(cut)
     else {
-      last.endMs = cut.at
-      blocks.push({ row: 'cuts', slot, startMs: cut.at, endMs, events: [cut] })
+      last.endMs = at
+      blocks.push({ row: 'cuts', slot, startMs: at, endMs, events: [cut] })
     }
   }
   return blocks

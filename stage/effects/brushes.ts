@@ -11,6 +11,8 @@ export interface Brushes {
   look: WorldLook
   /** Where the camera is. */
   eye: Vec3
+  /** How many metres the picture shows from top to bottom, as far away as a point is. */
+  pictureHeightAt(point: Vec3): number
 }
 
 /** Far enough above the floor to clear it in a 16-bit depth buffer. */

@@ -11,6 +11,8 @@ import { FLAME, GOLD, SMOKE } from './palette'
 
 type Painter = (brushes: Brushes, effect: EffectFrame, color: Readonly<Color>) => void
 
+/** Gunfire has its whole size in a picture that shows this much from top to bottom. */
+const WHOLE_GUNFIRE_METRES = 5
 const GOLDEN_ANGLE = 2.4
 const heading = new Vector3()
 const cooling = GOLD.clone()
@@ -166,11 +168,19 @@ const explosion: Painter = (brushes, effect) => {
   throwStars(brushes, effect, 8, 2.6, 0.19)
 }
 
+/** A crossfire repeats far more than three times a second, so no close-up may enlarge its light. */
+function keptSmall(paint: Painter): Painter {
+  return (brushes, effect, color) => {
+    const size = Math.min(effect.size, brushes.pictureHeightAt(effect) / WHOLE_GUNFIRE_METRES)
+    paint(brushes, { ...effect, size }, color)
+  }
+}
+
 const PAINTERS: Readonly<Record<EffectKind, Painter>> = {
-  bolt,
-  muzzle,
+  bolt: keptSmall(bolt),
+  muzzle: keptSmall(muzzle),
   clash,
-  impact,
+  impact: keptSmall(impact),
   dust,
   explosion,
 }

@@ -3,6 +3,7 @@ import { MODELS } from '@config/catalog/models'
 import { WORLDS } from '@config/catalog/worlds'
 import { MAX_PLACEMENTS } from '@config/limits'
 import type { Frame } from '@config/types/frame'
+import { CAMERA_SLOTS } from '@config/types/scene'
 import { TAU } from '@modules/math/scalar'
 import { createEngine } from '@modules/performance/engine'
 import { EXPO_GL } from '@test/doubles/expoGlLimits'
@@ -129,7 +130,7 @@ test('every effect, and the selection ring, shows in the picture', async ({ shoo
   }
 })
 
-/** Two rings of figures face each other and fire as fast as anyone can tap. */
+/** Two rings of figures face each other, while Fire and the cameras are tapped ten times a second. */
 function crossfire(worldId: string, staggerMs: number) {
   const characters = MODELS.all.filter(({ kind }) => kind === 'character')
   const placements = characters.slice(0, MAX_PLACEMENTS).map(({ id }, index) => {
@@ -141,7 +142,10 @@ function crossfire(worldId: string, staggerMs: number) {
     Array.from({ length: 30 }, (_, tap) => ({ at: index * staggerMs + tap * 100, kind: 'fire' }))
   const take = takeOf(
     { worldId, placements },
-    { figures: Object.fromEntries(placements.map(({ id }, index) => [id, taps(index)])) }
+    {
+      figures: Object.fromEntries(placements.map(({ id }, index) => [id, taps(index)])),
+      cuts: taps(0).map(({ at }, tap) => ({ at, slot: CAMERA_SLOTS[tap % 3] })),
+    }
   )
   const [wide, close, shoulder] = take.scene.cameras
   const cameras = [
@@ -167,20 +171,16 @@ for (const [timing, worldId, staggerMs] of [
     expect(
       engine.momentsBetween(600, 1900).filter(({ kind }) => kind === 'shot').length
     ).toBeGreaterThanOrEqual(3 * MAX_PLACEMENTS)
-    for (const slot of [1, 2, 3] as const) {
+    for (const slot of [...CAMERA_SLOTS, null]) {
       const frames = []
       for (const timeMs of timesMs) {
-        frames.push(
-          await shoot({
-            ...SIZE,
-            detail: 'light',
-            frame: { ...engine.frameAt(timeMs), camera: engine.cameraAt(timeMs, slot) },
-          })
-        )
+        const frame = engine.frameAt(timeMs)
+        if (slot) frame.camera = engine.cameraAt(timeMs, slot)
+        frames.push(await shoot({ ...SIZE, detail: 'light', frame }))
       }
       const share = worstFlashingShare({ ...SIZE, frames, framesPerSecond: FRAMES_PER_SECOND })
 
-      expect.soft(share, `camera ${slot}`).toBeLessThan(LARGEST_SAFE_SHARE)
+      expect.soft(share, slot ? `camera ${slot}` : 'cutting').toBeLessThan(LARGEST_SAFE_SHARE)
     }
   })
 }

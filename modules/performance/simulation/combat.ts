@@ -19,6 +19,8 @@ const LONGEST_STEP_BACK = 0.5
 const REACH_SLACK = 0.6
 /** A blow runs this long before the next can start, which also keeps flashes under three a second. */
 const BLOW_MS = 350
+/** Nobody flinches this soon after a shot or a flinch of their own, or a gunfight would flicker. */
+const STEADY_MS = 600
 const BOLT_METRES_PER_MS = 0.011
 const SHORTEST_FLIGHT_MS = 150
 const STRAY_BOLT = { range: 7, radius: 6.3 }
@@ -64,7 +66,8 @@ function guard(state: StageState, defender: Figure, attacker: Figure, variant: n
 }
 
 function flinch(state: StageState, figure: Figure): void {
-  if (figure.fallen > 0 || beganWithin(state, figure, BLOW_MS, ['swing', 'fire', 'flinch'])) return
+  if (figure.fallen > 0 || isMidBlow(state, figure)) return
+  if (beganWithin(state, figure, STEADY_MS, ['fire', 'flinch'])) return
   gesture(state, figure, 'flinch')
 }
 
