@@ -12,8 +12,8 @@ export const TROOPER_TAIL_MS = 200
 
 const PEAK = 0.9
 const RADIO_LOW_CUT = { pass: 'high', hz: 300, order: 4 } as const
-// A child's vowels reach nearly 4 kHz. A steep cut any lower makes the words hard to follow.
-const RADIO_HIGH_CUT = { pass: 'low', hz: 3800, order: 8 } as const
+// A child's vowels reach 4 kHz, and consonants lie above them. A steep cut can be this high.
+const HIGH_CUT = { pass: 'low', hz: 4600, order: 12 } as const
 
 type Recipe = (samples: Float32Array, sampleRate: number) => Sliced<Float32Array>
 
@@ -24,7 +24,7 @@ const RECIPES: Record<VoiceFilter, Recipe> = {
 
   *villain(samples, sampleRate) {
     const voice = yield* lowerPitch(samples, sampleRate, VILLAIN_PITCH)
-    yield* butterworth(voice, sampleRate, { pass: 'low', hz: 4000, order: 8 })
+    yield* butterworth(voice, sampleRate, HIGH_CUT)
     yield* addBreathing(voice, sampleRate)
     yield* normalise(voice, PEAK, 1.1)
     return voice
@@ -37,7 +37,7 @@ const RECIPES: Record<VoiceFilter, Recipe> = {
     // Distortion makes new tones above and below the band, so the band is cut after it.
     yield* butterworth(voice, sampleRate, RADIO_LOW_CUT)
     yield* butterworth(voice, sampleRate, { pass: 'low', hz: 3000, order: 2 })
-    yield* butterworth(voice, sampleRate, RADIO_HIGH_CUT)
+    yield* butterworth(voice, sampleRate, HIGH_CUT)
     yield* normalise(voice, PEAK, 2.4)
     return voice
   },
@@ -48,7 +48,7 @@ const RECIPES: Record<VoiceFilter, Recipe> = {
     yield* addReverb(voice, sampleRate)
     addClick(voice, sampleRate)
     yield* butterworth(voice, sampleRate, RADIO_LOW_CUT)
-    yield* butterworth(voice, sampleRate, RADIO_HIGH_CUT)
+    yield* butterworth(voice, sampleRate, HIGH_CUT)
     yield* normalise(voice, PEAK, 1.3)
     return voice
   },
