@@ -10,3 +10,9 @@ function subscribe(onChange: () => void): () => void {
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background')
 }
+
+/** False also while iOS shows a prompt, a call or the app switcher over the app. */
+export function useIsActive(): boolean {
+  const isInactive = useSyncExternalStore(subscribe, () => AppState.currentState === 'inactive')
+  return useIsForeground() && !isInactive
+}

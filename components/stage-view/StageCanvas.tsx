@@ -1,7 +1,17 @@
-import { Canvas } from '@react-three/fiber/native'
+import { Canvas, useFrame } from '@react-three/fiber/native'
+import type { ExpoWebGLRenderingContext } from 'expo-gl'
 import type { ReactElement } from 'react'
-import { PixelRatio, StyleSheet, View } from 'react-native'
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native'
 import { CANVAS_SETTINGS, type StageCanvasProps } from './stageRenderer'
+
+/**
+ * expo-gl queues frames without limit, so a slow GPU would fall ever further behind while every
+ * frame seemed fast. Not for iOS, where a wait that meets a system prompt lasts until it is gone.
+ */
+function WaitForLastFrame(): null {
+  useFrame(({ gl }) => (gl.getContext() as ExpoWebGLRenderingContext).flushEXP())
+  return null
+}
 
 /**
  * expo-gl always draws at the device's pixel ratio, so fewer pixels take a smaller view, scaled up.
@@ -11,8 +21,13 @@ export function StageCanvas({ pixelRatio, children }: StageCanvasProps): ReactEl
   const share = pixelRatio / PixelRatio.get()
   const side = `${share * 100}%` as const
   return (
-    <View style={[styles.scaled, { width: side, height: side, transform: [{ scale: 1 / share }] }]}>
+    <View
+      // iOS ends a context for good if its view gets another parent, as flattening can cause.
+      collapsable={false}
+      style={[styles.scaled, { width: side, height: side, transform: [{ scale: 1 / share }] }]}
+    >
       <Canvas {...CANVAS_SETTINGS} pointerEvents="none">
+        {Platform.OS === 'android' && <WaitForLastFrame />}
         {children}
       </Canvas>
     </View>

@@ -19,7 +19,7 @@ import {
 } from 'react-native'
 import type { Scene } from '@config/types/scene'
 import { useServices } from '@context/ServicesContext'
-import { useIsForeground } from '@hooks/useIsForeground'
+import { useIsActive } from '@hooks/useIsForeground'
 import { useLayout } from '@hooks/useLayout'
 import type { Detail } from '@stage/contents'
 import type { StageHandle, StagePicture, ViewSize } from '@stage/types'
@@ -57,7 +57,7 @@ export function StageView({
   const { assets } = useServices()
   const { scale: rootScale } = useLayout()
   const isFocused = useIsFocused()
-  const isForeground = useIsForeground()
+  const isActive = useIsActive()
   const live = useMemo(() => createLiveStage((path) => assets.read(path)), [assets])
   const [size, setSize] = useState<ViewSize | null>(null)
   const [detail, setDetail] = useState<Detail>('full')
@@ -69,11 +69,12 @@ export function StageView({
   useImperativeHandle(ref, () => live.handle, [live])
   useEffect(() => () => live.dispose(), [live])
   useEffect(() => live.handle.wake(), [live, scene, size])
-  useEffect(() => {
-    // iOS forbids GL work in the background.
-    if (!isForeground) live.setUnavailable('the app is in the background')
-    else live.setUnavailable(status === 'failed' ? 'the stage failed to load' : null)
-  }, [live, isForeground, status])
+  // iOS runs no GL work unless the app is active, and a call that waits for it freezes JavaScript.
+  useEffect(() => live.setPaused(!isActive), [live, isActive])
+  useEffect(
+    () => live.setUnavailable(status === 'failed' ? 'the stage failed to load' : null),
+    [live, status]
+  )
 
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
     const { width, height } = nativeEvent.layout
@@ -99,7 +100,7 @@ export function StageView({
     )
   }
 
-  const isShowing = isFocused && isForeground && status === 'ready' && size !== null
+  const isShowing = isFocused && isActive && status === 'ready' && size !== null
   return (
     <View style={[styles.view, style]} onLayout={handleLayout} testID="stage-view">
       <ErrorBoundary fallback={null} onError={() => setHasCrashed(true)}>

@@ -24,6 +24,8 @@ export interface LiveStage {
   /** Returns true if this is the first picture with everything that was asked for loaded. */
   draw(picture: StagePicture, size: ViewSize): boolean
   isAwake(): boolean
+  /** While it is paused, snapshots wait. */
+  setPaused(isPaused: boolean): void
   /** While there is a reason, snapshots are refused with it. */
   setUnavailable(reason: string | null): void
   dispose(): void
@@ -33,6 +35,7 @@ export function createLiveStage(readAsset: ReadAsset): LiveStage {
   const stage = createStage(readAsset)
   const waitingSnapshots: (() => void)[] = []
   let surface: Surface | null = null
+  let isPaused = false
   let unavailable: string | null = null
   let loading: Promise<void> | null = null
   let progress: 'loading' | 'loaded' | 'drawn' = 'loading'
@@ -49,7 +52,7 @@ export function createLiveStage(readAsset: ReadAsset): LiveStage {
   }
 
   async function snapshot(frame: Frame, width: number, height: number): Promise<Uint8Array> {
-    while (unavailable || !surface || progress === 'loading') {
+    while (unavailable || isPaused || !surface || progress === 'loading') {
       if (unavailable) throw new Error(`No snapshot can be taken: ${unavailable}.`)
       await new Promise<void>((resolve) => waitingSnapshots.push(resolve))
     }
@@ -89,6 +92,10 @@ export function createLiveStage(readAsset: ReadAsset): LiveStage {
       return true
     },
     isAwake: () => performance.now() < awakeUntilMs,
+    setPaused(next) {
+      isPaused = next
+      releaseSnapshots()
+    },
     setUnavailable(reason) {
       unavailable = reason
       releaseSnapshots()

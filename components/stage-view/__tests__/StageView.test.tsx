@@ -3,6 +3,7 @@ import { act, render, screen } from '@testing-library/react-native'
 import { GLView } from 'expo-gl'
 import { createRef, Profiler } from 'react'
 import { I18nextProvider } from 'react-i18next'
+import { Platform } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
 import { createI18n } from '@app/startup/createI18n'
@@ -21,6 +22,7 @@ jest.mock('expo-file-system', () => jest.requireActual('@test/doubles/expoFileSy
 
 const TAKE = takeOf({ placements: [mark('hero', 'tavi')] })
 const FRAME = createEngine(TAKE).frameAt(0)
+const JPEG = [255, 216]
 
 let nowMs = 0
 let frameCallbacks = []
@@ -36,6 +38,11 @@ async function refresh(times, everyMs = 16) {
 }
 
 beforeEach(() => {
+  const localUri = `${disk.documents}/snapshot.jpeg`
+  GLView.takeSnapshotAsync = jest.fn(async () => {
+    disk.files.set(localUri, Uint8Array.from(JPEG))
+    return { localUri }
+  })
   jest.spyOn(performance, 'now').mockImplementation(() => nowMs)
   jest
     .spyOn(globalThis, 'requestAnimationFrame')
@@ -107,16 +114,45 @@ it('stops drawing ten seconds after it was last woken', async () => {
   expect(await refresh(5)).toBe(5)
 })
 
-it('draws nothing under another screen or in the background', async () => {
-  const { setFocused, handle } = await openView({ playing: true })
+it('draws nothing under another screen', async () => {
+  const { setFocused } = await openView({ playing: true })
   await setFocused(false)
   expect(await refresh(5)).toBe(0)
   await setFocused(true)
   expect(await refresh(5)).toBe(5)
-  await setAppState('background')
+})
+
+it.each(['inactive', 'background'])('puts off all GL work while the app is %s', async (state) => {
+  const { handle } = await openView({ playing: true })
+  await setAppState(state)
+  const snapshot = handle.snapshot(FRAME, 32, 18)
   expect(await refresh(5)).toBe(0)
-  await expect(handle.snapshot(FRAME, 32, 18)).rejects.toThrow('background')
+  expect(GLView.takeSnapshotAsync).not.toHaveBeenCalled()
+
   await setAppState('active')
+  expect([...(await snapshot)]).toEqual(JPEG)
+  expect(await refresh(5)).toBe(5)
+})
+
+it('waits for the GPU between frames on Android, and never on iOS', async () => {
+  await openView({ playing: true })
+  glActivity.backlog = 0
+  await refresh(20)
+  expect(glActivity.backlog).toBe(Platform.select({ android: 1, ios: 20 }))
+})
+
+it('survives frames drawn into a destroyed context, and goes on in the next', async () => {
+  let finishLoading
+  const opened = new Promise((resolve) => (finishLoading = resolve))
+  const { read } = createMemoryServices().assets
+  await openView({ playing: true, read: (path) => opened.then(() => read(path)) })
+  const reattach = glActivity.detachViews()
+  await act(async () => finishLoading())
+  expect(await refresh(5)).toBe(0)
+  expect(screen.queryByRole('status')).toBeNull()
+
+  await act(async () => reattach())
+  await refresh(2)
   expect(await refresh(5)).toBe(5)
 })
 
@@ -155,16 +191,11 @@ it('says so when a model can’t be read, and recovers on Retry', async () => {
 })
 
 it('takes a snapshot without presenting it, moving the view or leaving a file', async () => {
-  const localUri = `${disk.documents}/snapshot.jpeg`
-  jest.spyOn(GLView, 'takeSnapshotAsync').mockImplementation(async () => {
-    disk.files.set(localUri, Uint8Array.of(255, 216))
-    return { localUri }
-  })
   const { handle } = await openView()
   const before = { presented: glActivity.presented, hero: handle.project(FRAME.figures[0]) }
   const fromBehind = { ...FRAME, camera: { ...FRAME.camera, position: { x: 1, y: 4, z: -5 } } }
 
-  expect([...(await handle.snapshot(fromBehind, 32, 18))]).toEqual([255, 216])
+  expect([...(await handle.snapshot(fromBehind, 32, 18))]).toEqual(JPEG)
   expect({ presented: glActivity.presented, hero: handle.project(FRAME.figures[0]) }).toEqual(
     before
   )
