@@ -12,3 +12,11 @@ export function enterPlaybackMode(): Promise<void> {
     shouldRouteThroughEarpiece: false,
   })
 }
+
+/**
+ * On iOS the microphone and the video player each set a mode of their own. On Android nothing
+ * does, and setting it again would switch a phone call to the loudspeaker.
+ */
+export async function restorePlaybackMode(): Promise<void> {
+  if (Platform.OS === 'ios') await enterPlaybackMode()
+}

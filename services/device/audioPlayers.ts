@@ -1,6 +1,6 @@
 import { type AudioPlayer, createAudioPlayer } from 'expo-audio'
 import type { Playback, PlayOptions } from '../speaker'
-import { enterPlaybackMode } from './audioMode'
+import { restorePlaybackMode } from './audioMode'
 
 /** A bundled asset's module id, or a file's address. */
 export type PlayerSource = number | string
@@ -41,7 +41,7 @@ export function playAlone(source: PlayerSource, { volume, offsetMs, loop }: Play
 
   const begin = async (): Promise<void> => {
     // The video player sets a mode of its own, which ignores the silent switch.
-    await enterPlaybackMode()
+    await restorePlaybackMode()
     if (player && offsetMs > 0) {
       await whenLoaded(player)
       // With no tolerances given, iOS may land anywhere.

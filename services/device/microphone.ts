@@ -14,7 +14,8 @@ import type {
   MicrophoneListener,
   OpenMicrophone,
 } from '../microphone'
-import { enterPlaybackMode } from './audioMode'
+import { restorePlaybackMode } from './audioMode'
+import { pauseSwitchChecks } from './muteSwitch'
 
 /** The stream reports no interruption. Its buffers just stop coming. */
 const STALL_MS = 1500
@@ -47,13 +48,14 @@ async function open({ onSound, onInterrupted }: MicrophoneListener): Promise<Ope
     expectSound()
     onSound(firstChannel(buffer))
   })
+  const resumeSwitchChecks = pauseSwitchChecks()
   const close = async (): Promise<void> => {
     clearTimeout(stall)
     buffers.remove()
     stream.stop()
     stream.release()
     // Even a failed start leaves iOS able only to record.
-    await enterPlaybackMode()
+    await restorePlaybackMode().finally(resumeSwitchChecks)
   }
 
   try {

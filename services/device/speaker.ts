@@ -1,7 +1,7 @@
 import { ASSET_MODULES } from '@assets/registry'
 import type { Services } from '../services'
 import type { LoadedSound, Speaker } from '../speaker'
-import { enterPlaybackMode } from './audioMode'
+import { enterPlaybackMode, restorePlaybackMode } from './audioMode'
 import { createEffectPool, playAlone, type PlayerSource } from './audioPlayers'
 import { createMuteWatcher } from './muteSwitch'
 
@@ -42,7 +42,7 @@ export function createSpeaker({ files }: Pick<Services, 'assets' | 'files'>): Sp
     rest() {
       effects.empty()
       // It fails only while a call has the audio, and the next rest tries again.
-      enterPlaybackMode().catch(() => {})
+      restorePlaybackMode().catch(() => {})
     },
     watchMuted,
   }

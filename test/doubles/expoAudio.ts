@@ -16,6 +16,8 @@ function freshPhone() {
     hasMicrophone: true,
     streamStarts: Promise.resolve(),
     isOnCall: false,
+    /** Android's, which a phone call shares. */
+    isSpeakerphoneOn: false,
     /** The iOS silent switch, or Android's ringer set to vibrate. */
     isRingerOff: false,
     playsInSilentMode: !isIos,
@@ -150,7 +152,11 @@ export async function setAudioModeAsync(mode: Record<string, unknown>) {
   const needsSilentMode =
     allowsRecording || shouldPlayInBackground || interruptionMode === 'duckOthers'
   if (isIos && needsSilentMode && !playsInSilentMode) throw new Error('Impossible audio mode')
-  Object.assign(phone, { playsInSilentMode, isRecordOnly: false })
+  Object.assign(phone, {
+    playsInSilentMode,
+    isRecordOnly: false,
+    isSpeakerphoneOn: !isIos && !mode.shouldRouteThroughEarpiece,
+  })
 }
 
 export async function getRecordingPermissionsAsync() {

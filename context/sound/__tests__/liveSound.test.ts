@@ -47,6 +47,16 @@ async function rehearse(scene, performance = {}) {
   return { live, engine, play }
 }
 
+test('neither a line nor leaving the app switches a phone call to the loudspeaker', async () => {
+  const { play } = await rehearse(TALK)
+  phone.isSpeakerphoneOn = false
+  await play(0, 3000)
+  desk.setForeground(false)
+  await wait()
+  expect(voicesHeard()).toHaveLength(1)
+  expect(phone.isSpeakerphoneOn).toBe(false)
+})
+
 test('after 300 shots the players are still few, and the music and the last line sound', async () => {
   const shooters = [-4, -2, 0, 2, 4].map((x, index) =>
     mark(index ? `zip-${index}` : 'hero', 'zip', { x })
