@@ -64,6 +64,8 @@ export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
       </View>
       <Animated.ScrollView
         ref={scrollRef}
+        // Or iOS leaves the story field under the keyboard.
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         style={styles.scroll}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useMemo } from 'react'
-import type { StyleProp, ViewStyle } from 'react-native'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import {
   cancelAnimation,
   Easing,
@@ -62,7 +62,10 @@ export function TitlesView({ titles, part, loop = false, style }: TitlesViewProp
       {(scale) => (
         <>
           <Sky />
-          <RollTrack roll={roll} head={head} scale={scale} />
+          {/* iOS sorts sibling views by depth, so the crawl would lean back behind the sky. */}
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
+            <RollTrack roll={roll} head={head} scale={scale} />
+          </View>
         </>
       )}
     </PictureLayer>

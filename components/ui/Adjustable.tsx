@@ -36,7 +36,8 @@ export function Adjustable({
   return (
     <View
       accessible
-      role="slider"
+      // iOS doesn't know role="slider", and VoiceOver could then not step it.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { glow, OUTLINE, type ToneName, TONES } from '@constants/theme'
 
 interface FillProps {
@@ -15,14 +15,15 @@ interface FillProps {
 export function Fill({ tone, radius, outlined = true, lip, glowing }: FillProps): ReactElement {
   const colors = TONES[tone]
   const shadows = [lip && `0 4px 0 ${colors.lip}`, glowing && glow(colors.fill[0])].filter(Boolean)
+  const shape = [StyleSheet.absoluteFill, { borderRadius: radius }]
   return (
-    <LinearGradient
-      colors={colors.fill}
-      style={[
-        StyleSheet.absoluteFill,
-        { borderRadius: radius, borderWidth: outlined ? OUTLINE : 0, borderColor: colors.outline },
-        shadows.length > 0 && { boxShadow: shadows.join(', ') },
-      ]}
-    />
+    <>
+      {/* On iOS a gradient clips its own shadow. */}
+      {shadows.length > 0 && <View style={[shape, { boxShadow: shadows.join(', ') }]} />}
+      <LinearGradient
+        colors={colors.fill}
+        style={[shape, { borderWidth: outlined ? OUTLINE : 0, borderColor: colors.outline }]}
+      />
+    </>
   )
 }

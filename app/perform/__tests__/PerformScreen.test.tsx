@@ -168,7 +168,7 @@ describe('Play', () => {
   test('the block under the playhead can be deleted', async () => {
     const { keptMoves } = await openEditor({ moves: duelTake().performance })
     await rehearse()
-    fireEvent(screen.getByRole('slider', { name: 'Timeline' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Timeline' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     })
     await press('Delete')

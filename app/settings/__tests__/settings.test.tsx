@@ -22,7 +22,7 @@ test('each language applies at once', async () => {
 test('the sliders change the volumes, and haptics can be switched off', async () => {
   const { store, services } = await openSettings()
   const step = (name, actionName) =>
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
       nativeEvent: { actionName },
     })
   step('Music volume', 'increment')

@@ -40,7 +40,7 @@ test('lines are reordered and deleted, and can wait for Next line', async () => 
     captionsEnabled: false,
   })
   await press('In scene 2/30', 'radio')
-  const handle = screen.getAllByRole('slider').at(-1)
+  const handle = screen.getAllByRole('adjustable').at(-1)
   await act(async () =>
     fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
   )
