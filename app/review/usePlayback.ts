@@ -1,5 +1,5 @@
 import { useEventListener } from 'expo'
-import { useVideoPlayer, type VideoPlayer } from 'expo-video'
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video'
 import { useEffect, useRef, useState } from 'react'
 import type { Movie } from '@config/types/movie'
 import { useServices } from '@context/ServicesContext'
@@ -16,7 +16,11 @@ interface Playback {
 export function usePlayback({ filePath, sizeBytes }: Movie, isFocused: boolean): Playback {
   const { files, speaker } = useServices()
   const { uri, isMissing } = useFileUri(filePath)
-  const player = useVideoPlayer(uri)
+  const [status, setStatus] = useState<VideoPlayerStatus>('idle')
+  // Heard from the start, since a phone may have opened the file before any effect runs.
+  const player = useVideoPlayer(uri, (opening) =>
+    opening.addListener('statusChange', (change) => setStatus(change.status))
+  )
   const isSeen = useIsForeground() && isFocused
   const isMuted = useIsMuted() === true
   const [isDamaged, setIsDamaged] = useState(false)
@@ -40,12 +44,11 @@ export function usePlayback({ filePath, sizeBytes }: Movie, isFocused: boolean):
     if (!isSeen) player.pause()
   }, [player, isSeen])
 
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') setIsDamaged(true)
+  useEffect(() => {
     if (status !== 'readyToPlay' || hasStarted.current) return
     hasStarted.current = true
     if (isSeen) player.play()
-  })
+  }, [player, status, isSeen])
 
   // The last frame is dark, so the movie waits at its start. Android would play on unless paused.
   useEventListener(player, 'playToEnd', () => {
@@ -53,5 +56,5 @@ export function usePlayback({ filePath, sizeBytes }: Movie, isFocused: boolean):
     Object.assign(player, { currentTime: 0 })
   })
 
-  return { player, isUnplayable: isMissing || isDamaged }
+  return { player, isUnplayable: isMissing || isDamaged || status === 'error' }
 }

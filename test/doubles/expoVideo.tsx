@@ -1,11 +1,14 @@
 import { EventEmitter } from 'node:events'
-import { useEffect, useMemo } from 'react'
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react'
 import { View } from 'react-native'
 
 /** The players that have a source and haven't been released. */
 export const videoPlayers = []
 
-function createPlayer(source) {
+/** A player loads on another thread, so it may report this before the screen's effects run. */
+export const earlyStatus = jest.fn(() => 'loading')
+
+function createPlayer(source, setUp) {
   const events = new EventEmitter()
   const setPlaying = (isPlaying) => {
     if (player.isReleased) throw new Error('Cannot use shared object that was already released')
@@ -28,11 +31,16 @@ function createPlayer(source) {
     /** What the system's player says once it has opened the file. */
     report: (status) => events.emit('statusChange', { status }),
   }
+  setUp?.(player)
   return player
 }
 
-export function useVideoPlayer(source) {
-  const player = useMemo(() => createPlayer(source), [source])
+export function useVideoPlayer(source, setUp) {
+  const [firstSetUp] = useState(() => setUp)
+  const player = useMemo(() => createPlayer(source, firstSetUp), [source, firstSetUp])
+  useLayoutEffect(() => {
+    if (player.source) player.report(earlyStatus())
+  }, [player])
   useEffect(() => {
     if (player.source) videoPlayers.push(player)
     return () => {

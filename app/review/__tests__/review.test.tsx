@@ -5,7 +5,7 @@ import { productsBought, productsRestored } from '@state/slices/packSlice'
 import { undoEdit } from '@state/workflows/editing'
 import { loadKeptMoves } from '@state/workflows/moves'
 import { createMovie } from '@state/workflows/movies'
-import { videoPlayers } from '@test/doubles/expoVideo'
+import { earlyStatus, videoPlayers } from '@test/doubles/expoVideo'
 import { webPages } from '@test/doubles/webView'
 import { DUELLISTS, duelTake } from '@test/fixtures/takes'
 import { press, renderApp, setAppState, storeScene } from '@test/renderApp'
@@ -173,9 +173,9 @@ test('leaving during a render asks, and the movie then waits on Home', async () 
 })
 
 test('a movie plays by itself, pauses in the background, scrubs, and replays from its end', async () => {
+  earlyStatus.mockReturnValueOnce('readyToPlay')
   const { movie } = await openReady()
   const [player] = videoPlayers
-  await act(async () => player.report('readyToPlay'))
   expect(player.playing).toBe(true)
   await setAppState('background')
   await setAppState('active')
