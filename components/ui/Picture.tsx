@@ -17,7 +17,12 @@ export function Picture({ path, uri, fit = 'cover', style, children }: PicturePr
   const source = uri ? { uri } : path && ASSET_MODULES[path]
   return (
     <View style={[styles.frame, style]}>
-      {source ? <Image aria-hidden source={source} resizeMode={fit} style={styles.image} /> : null}
+      {source ? (
+        // On phones a percentage leaves out the parent's padding, so the image has a parent with none.
+        <View style={StyleSheet.absoluteFill}>
+          <Image aria-hidden source={source} resizeMode={fit} style={styles.image} />
+        </View>
+      ) : null}
       {children}
     </View>
   )
@@ -25,5 +30,5 @@ export function Picture({ path, uri, fit = 'cover', style, children }: PicturePr
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  image: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
+  image: { width: '100%', height: '100%' },
 })
