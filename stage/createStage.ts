@@ -88,7 +88,7 @@ export function createStage(readAsset: ReadAsset): Stage {
     figures = frame.figures
     if (loaded) {
       const { world, models, brushes } = loaded
-      world.setTime(frame.timeMs)
+      world.show(frame.timeMs, lens.camera)
       troupe.perform(frame, models, brushes)
       for (const figure of figures) {
         if (!ringedIds?.includes(figure.id)) continue

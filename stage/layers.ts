@@ -5,6 +5,7 @@ const LAYERS = [
   'cast',
   'stage',
   'surround',
+  'distance',
   'sky',
   'floorMarks',
   'halos',

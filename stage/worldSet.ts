@@ -1,15 +1,16 @@
-import type { Object3D } from 'three'
+import type { Mesh, Object3D, PerspectiveCamera } from 'three'
 import type { WorldLook } from '@config/catalog/worldLooks'
 import type { StageAsset } from './assets/parseAsset'
 import { createMotes } from './effects/motes'
 import { createMesh } from './layers'
 import { createFlatMaterial } from './materials/flat'
 import { createGlowMaterial } from './materials/glow'
+import { arcSeenBy, cullRing } from './rings'
 
 /** A world, standing on the stage. */
 export interface WorldSet {
   asset: StageAsset
-  setTime(timeMs: number): void
+  show(timeMs: number, camera: PerspectiveCamera): void
   dispose(): void
 }
 
@@ -24,11 +25,17 @@ export function buildWorldSet(
   const halo = createGlowMaterial(4, 6)
   const motes = createMotes(look.motes)
   action.add(motes)
-  const meshes = asset.parts.map(({ name, geometry, unpack }) => {
+  const meshes = asset.parts.map(({ name, geometry, unpack, ring }) => {
     const isHalo = name === 'glow'
-    const mesh = isHalo
+    const mesh: Mesh = isHalo
       ? createMesh(geometry, halo, 'halos')
-      : createMesh(geometry, flat, name === 'stage' || name === 'sky' ? name : 'surround')
+      : createMesh(
+          geometry,
+          flat,
+          name === 'stage' || name === 'sky' || name === 'distance' ? name : 'surround'
+        )
+    // three obeys a geometry's groups only for a list of materials.
+    if (ring) mesh.material = [flat]
     mesh.matrixWorld.copy(unpack)
     const holder = isHalo ? action : scenery
     holder.add(mesh)
@@ -36,8 +43,12 @@ export function buildWorldSet(
   })
   return {
     asset,
-    setTime(timeMs) {
+    show(timeMs, camera) {
       motes.material.uniforms.seconds.value = timeMs / 1000
+      const arc = arcSeenBy(camera)
+      for (const { geometry, ring } of asset.parts) {
+        if (ring) cullRing(geometry, ring, camera.position, arc)
+      }
     },
     dispose() {
       for (const mesh of [...meshes, motes]) mesh.removeFromParent()

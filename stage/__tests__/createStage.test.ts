@@ -37,7 +37,7 @@ describe('loading', () => {
   it('frees a model that is no longer used, and everything on leaving', async () => {
     const { stage } = await stageWith(DUELLISTS)
     const held = new Set(
-      meshesOf(stage.scene).flatMap(({ geometry, material }) => [geometry, material])
+      meshesOf(stage.scene).flatMap(({ geometry, material }) => [geometry, material].flat())
     )
     for (const owned of held) owned.addEventListener('dispose', () => held.delete(owned))
     const models = castOf(stage).map(({ geometry }) => geometry)

@@ -1,11 +1,13 @@
 import { type BufferGeometry, type Matrix4, Mesh, SkinnedMesh, Vector3 } from 'three'
 import { GLTFLoader } from 'three/examples/jsm/loaders/GLTFLoader.js'
+import type { Ring } from '../rings'
 
 export interface AssetPart {
   name: string
   geometry: BufferGeometry
   /** Turns the geometry's packed positions into metres. */
   unpack: Matrix4
+  ring?: Ring
 }
 
 /** A world or a model, reduced to what the stage draws with. Points are in the model's space. */
@@ -40,7 +42,8 @@ export async function parseAsset(bytes: Uint8Array): Promise<StageAsset> {
   scene.updateMatrixWorld(true)
   scene.traverse((node) => {
     if (!(node instanceof Mesh)) return
-    asset.parts.push({ name: node.name, geometry: node.geometry, unpack: node.matrixWorld })
+    const { name, geometry, matrixWorld } = node
+    asset.parts.push({ name, geometry, unpack: matrixWorld, ring: geometry.userData.ring })
     if (!(node instanceof SkinnedMesh)) return
     node.geometry.boundingSphere.radius += POSING_ROOM
     asset.joints = node.skeleton.bones.map((bone) => ({

@@ -5,7 +5,7 @@ import { CAMERA_VOLUME } from '@config/limits'
 import { clampToCameraVolume } from '@modules/cameras/volume'
 import { loadGlb } from '../__fixtures__/bakedArt'
 
-const MESHES = ['stage', ...[0, 1, 2, 3, 4, 5].map((wedge) => `wedge${wedge}`), 'sky', 'glow']
+const MESHES = ['stage', 'surround', 'distance', 'sky', 'glow']
 const CLEAR_FLOOR_RADIUS = 5.5
 const FLOOR_TOLERANCE = 0.002
 const CUTAWAY_BELOW = 0.95

@@ -78,6 +78,7 @@ function addPrimitive(document: Document, geometry: BufferGeometry, isLit: boole
   const packedIndices = position.count < MAX_UINT16 ? Uint16Array.from(indices) : indices
   const primitive = document
     .createPrimitive()
+    .setExtras(geometry.userData)
     .setIndices(addAccessor(document, 'SCALAR', packedIndices))
   const store = (name: string, type: GLTF.AccessorType, values: TypedArray): Accessor => {
     const accessor = addAccessor(document, type, values)

@@ -6,13 +6,15 @@ import { createTracer } from '../kit/occlusion'
 import { SELF_LIT } from '../kit/paint'
 import { type Climate, directionOf } from './climate'
 import { bakeLight, type Lighting } from './lighting'
-import { cutIntoWedges, dropUnseen, simplifyByDistance, stripForStage } from './packing'
+import { dropUnseen, simplifyByDistance, sortIntoRing, stripForStage } from './packing'
 import type { Detail, Layer, Scenery } from './scenery'
 import { Site } from './site'
 import { Sky } from './sky'
 
 /** How far simplifying may move a surface near the stage, in metres. */
 const MAX_ERROR: Record<Detail, number> = { full: 0.003, light: 0.011 }
+/** Whatever lies inside its ring's radius is drawn from every side. */
+const RING_RADIUS = { near: 9, far: 25, sky: 100 }
 
 /** A world, as rings round the stage. */
 export interface WorldPlan {
@@ -61,11 +63,14 @@ export function bakeWorld(
   const simplified = (geometry: BufferGeometry): BufferGeometry =>
     simplifyByDistance(geometry, MAX_ERROR[detail])
 
-  const surroundings = merge([lit('near'), lit('far', { ...shadowed, trace: () => null })])
   const unlit = {
     stage: merge([simplified(lit('rim')), lit('floor')]),
-    ...cutIntoWedges(simplified(surroundings)),
-    sky: stripForStage(visible('sky')),
+    surround: sortIntoRing(simplified(lit('near')), RING_RADIUS.near),
+    distance: sortIntoRing(
+      simplified(lit('far', { ...shadowed, trace: () => null })),
+      RING_RADIUS.far
+    ),
+    sky: sortIntoRing(stripForStage(visible('sky')), RING_RADIUS.sky),
   }
   return { meshes: { ...unlit, glow: visible('glow') }, unlit: Object.keys(unlit) }
 }

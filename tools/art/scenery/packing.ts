@@ -1,11 +1,11 @@
-import { type BufferGeometry, Plane, Triangle, Vector3 } from 'three'
+import { type BufferGeometry, MathUtils, Plane, Triangle, Vector3 } from 'three'
 import { mergeVertices } from 'three/addons/utils/BufferGeometryUtils.js'
+import { headingOf, type Ring, SLICE_ANGLE, SLICE_OVERHANG, SLICES } from '@stage/rings'
 import { indicesOf } from '../kit/geometry'
 import { times, vector } from '../kit/points'
 import { keepTriangles, simplify } from '../kit/simplify'
-import { bearingOf, bearings, polar } from './compass'
+import { bearings, polar, radiusOf } from './compass'
 
-const WEDGES = 6
 /** The corners of the space that any camera, the editor's included, can look from. */
 const VIEWPOINTS = [0.2, 12].flatMap((height) =>
   bearings(12).map((bearing) => vector(polar(bearing, 14.5, height)))
@@ -15,28 +15,33 @@ const FOCUS = new Vector3(0, 3, -5)
 /** At this distance from the focus, an error counts half. */
 const HALF_SIZE_DISTANCE = 14
 
-function filterTriangles(
+/** The corners of the triangles in each bin. */
+function binTriangles(
   geometry: BufferGeometry,
-  keeps: (triangle: Triangle) => boolean
-): BufferGeometry {
+  binCount: number,
+  binOf: (triangle: Triangle) => number
+): number[][] {
   const indices = indicesOf(geometry)
   const triangle = new Triangle()
-  const kept: number[] = []
+  const bins = times(binCount, (): number[] => [])
   for (let first = 0; first < indices.length; first += 3) {
     const [a, b, c] = indices.subarray(first, first + 3)
-    if (keeps(triangle.setFromAttributeAndIndices(geometry.attributes.position, a, b, c)))
-      kept.push(a, b, c)
+    triangle.setFromAttributeAndIndices(geometry.attributes.position, a, b, c)
+    bins[binOf(triangle)].push(a, b, c)
   }
-  return keepTriangles(geometry, kept)
+  return bins
 }
 
 /** Drops the triangles that face away from every camera. */
 export function dropUnseen(geometry: BufferGeometry): BufferGeometry {
   const plane = new Plane()
-  return filterTriangles(geometry, (triangle) => {
+  const [, seen] = binTriangles(geometry, 2, (triangle) => {
     triangle.getPlane(plane)
-    return triangle.getArea() > 1e-7 && VIEWPOINTS.some((eye) => plane.distanceToPoint(eye) > 0)
+    return Number(
+      triangle.getArea() > 1e-7 && VIEWPOINTS.some((eye) => plane.distanceToPoint(eye) > 0)
+    )
   })
+  return keepTriangles(geometry, seen)
 }
 
 /** Leaves what the flat shader reads: positions, and colours with the tag as their alpha. */
@@ -62,18 +67,22 @@ export function simplifyByDistance(geometry: BufferGeometry, maxError: number): 
     .deleteAttribute('truePosition')
 }
 
-/**
- * Cuts the surroundings into slices that can be culled. Each is rounded to a grid of its own when
- * stored, so a triangle on a border goes into both slices, and no crack opens.
- */
-export function cutIntoWedges(geometry: BufferGeometry): Record<string, BufferGeometry> {
-  const wedgeOf = (point: Vector3): number => Math.round((bearingOf(point) * WEDGES) / 360) % WEDGES
-  return Object.fromEntries(
-    times(WEDGES, (wedge) => [
-      `wedge${wedge}`,
-      filterTriangles(geometry, ({ a, b, c }) =>
-        [a, b, c].some((corner) => wedgeOf(corner) === wedge)
-      ),
-    ])
-  )
+/** Lists the triangles slice by slice, as a `Ring` that leaves a circle of this radius clear. */
+export function sortIntoRing(geometry: BufferGeometry, radius: number): BufferGeometry {
+  // An edge passes nearer to the centre than its ends do.
+  const nearestCorner = radius / Math.cos((SLICE_OVERHANG + 1) * SLICE_ANGLE * 0.5)
+  const sliceOf = ({ a, b, c }: Triangle): number => {
+    const corners = [a, b, c]
+    const touched = corners.map((corner) => Math.floor(headingOf(corner) / SLICE_ANGLE))
+    const first = touched.find((slice) =>
+      touched.every((other) => MathUtils.euclideanModulo(other - slice, SLICES) <= SLICE_OVERHANG)
+    )
+    return first === undefined || corners.some((corner) => radiusOf(corner) < nearestCorner)
+      ? SLICES
+      : MathUtils.euclideanModulo(first, SLICES)
+  }
+  const slices = binTriangles(geometry, SLICES + 1, sliceOf)
+  const starts = slices.map((_, slice) => slices.slice(0, slice).flat().length)
+  const ring: Ring = { radius, starts }
+  return Object.assign(keepTriangles(geometry, slices.flat()), { userData: { ring } })
 }

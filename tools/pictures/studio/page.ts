@@ -9,6 +9,7 @@ declare const readAsset: ReadAsset
 const WORLD_LAYERS: readonly string[] = [
   'stage',
   'surround',
+  'distance',
   'sky',
   'floorMarks',
   'halos',
