@@ -42,6 +42,8 @@ module.exports = {
       CFBundleAllowMixedLocalizations: true,
       ITSAppUsesNonExemptEncryption: false,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Or a restored phone would have the files without their scenes, and sweep them away.
+      RCTAsyncStorageExcludeFromBackup: false,
     },
   },
   android: {

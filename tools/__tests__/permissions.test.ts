@@ -17,6 +17,10 @@ test('iOS asks only for the microphone, and plays nothing in the background', ()
   expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false)
 })
 
+test('an iOS backup holds the scenes’ records as well as their files', () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false)
+})
+
 test('Android, with every library’s manifest merged in, gets only the microphone, vibration and the network', () => {
   const own = android.manifest.manifest['uses-permission'].map(({ $ }) => $)
   const removed = own
