@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native'
 import { MODELS } from '@config/catalog/models'
 import { COLORS, OUTLINE, RADIUS } from '@constants/theme'
 import { SELECTED_RING } from './Card'
-import { FittedText } from './FittedText'
 import { Icon, type IconShape } from './Icon'
 import { Picture } from './Picture'
 import { Press, type PressProps } from './Press'
+import { Text } from './Text'
 
 interface FaceProps {
   modelId?: string
@@ -26,7 +26,7 @@ export function Face({ modelId, icon, size = 56, selected }: FaceProps): ReactEl
   )
 }
 
-/** A face with its name, as one choice among several. */
+/** A face with its name, as one choice among several. A long name widens it. */
 export function FaceChoice({
   label,
   modelId,
@@ -41,12 +41,14 @@ export function FaceChoice({
       label={label}
       role="radio"
       aria-checked={selected}
-      style={[styles.choice, { width: size + 6 }, style]}
+      style={[styles.choice, style]}
       {...props}
     >
       <Face modelId={modelId} icon={icon} size={size} selected={selected} />
-      <View style={[styles.name, { width: size - 2 }, selected && styles.selectedName]}>
-        <FittedText type="tiny">{label}</FittedText>
+      <View style={[styles.name, { minWidth: size - 2 }, selected && styles.selectedName]}>
+        <Text type="tiny" centered>
+          {label}
+        </Text>
       </View>
     </Press>
   )
@@ -60,10 +62,10 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.raised,
   },
   picture: { flex: 1, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
-  choice: { alignItems: 'center' },
+  choice: { alignItems: 'center', paddingHorizontal: 3 },
   name: {
     marginTop: -8,
-    paddingHorizontal: 3,
+    paddingHorizontal: 5,
     paddingVertical: 1,
     borderRadius: RADIUS.round,
     backgroundColor: COLORS.raised,
