@@ -17,7 +17,7 @@ import { RenderError } from '@modules/rendering/protocol'
 import { MIX_RATE, type MixBlock } from '@modules/sound/mixer'
 import { samplesIn } from '@modules/sound/samples'
 import type { Bridge } from '../bridge'
-import { I420_COLOR_SPACE, toI420 } from './i420'
+import { I420_COLOR_SPACE } from './i420'
 
 /** H.264 at level 3.1: High, and then Constrained Baseline. */
 const PROFILES = ['avc1.64001f', 'avc1.42e01f']
@@ -29,7 +29,7 @@ const CHUNK_BYTES = 256 * 1024
 
 /** Each call waits for the encoders and the disk to keep up, so memory stays flat. */
 export interface MovieEncoder {
-  addFrame(rgba: Uint8Array, index: number): Promise<void>
+  addFrame(planes: Uint8Array, index: number): Promise<void>
   addSound(block: MixBlock): Promise<void>
   finish(): Promise<void>
   cancel(): void
@@ -71,11 +71,9 @@ export async function openEncoder(totalMs: number, write: Bridge['write']): Prom
       Math.ceil(samplesIn(totalMs, MIX_RATE) / AAC_PACKET_SAMPLES) + SPARE_AAC_PACKETS,
   })
   await output.start()
-  const planes = new Uint8Array(width * height * 1.5)
 
   return {
-    addFrame(rgba, index) {
-      toI420(rgba, width, height, planes)
+    addFrame(planes, index) {
       const sample = new VideoSample(planes, {
         format: 'I420',
         codedWidth: width,

@@ -8,10 +8,12 @@ import { movieTiming } from '@modules/titles/timing'
 import type { ReadAsset } from '@stage/assets/assetShelf'
 import { contentsOf } from '@stage/contents'
 import { createStage } from '@stage/createStage'
+import { toI420 } from '../encoding/i420'
 import { loadFonts } from './fonts'
 import { createFxaa } from './fxaa'
 import { createOverlays } from './overlays'
-import { bestSmoothing, STAGE_PAINTERS } from './stagePainters'
+import { bestSmoothing } from './smoothing'
+import { createStagePainter } from './stagePainter'
 
 /** How far into the action the poster is taken. */
 const POSTER_SHARE = 0.4
@@ -19,18 +21,16 @@ const POSTER_SHARE = 0.4
 /** Drawing throws once the GL context has been lost, which by itself would only give black. */
 export interface Picture {
   readonly canvas: HTMLCanvasElement
-  /** A frame of the movie, as RGBA from the bottom row up. The next call overwrites it. */
+  /** A frame of the movie, as I420 planes. The next call overwrites it. */
   draw(index: number): Uint8Array
   drawPoster(): void
   dispose(): void
 }
 
 function createRenderer(smoothing: Smoothing): WebGLRenderer {
-  const isDirect = smoothing === 'multisample'
   const canvas = Object.assign(document.createElement('canvas'), MOVIE_SIZE)
   const context = canvas.getContext('webgl2', {
-    antialias: isDirect,
-    depth: isDirect,
+    antialias: smoothing === 'multisample',
     preserveDrawingBuffer: true,
   })
   if (!context) throw new RenderError('contextLost')
@@ -49,10 +49,13 @@ export async function openPicture(
 
   const renderer = createRenderer(smoothing)
   const gl = renderer.getContext()
-  const paintStage = STAGE_PAINTERS[smoothing](renderer, stage)
+  const paintStage = createStagePainter(renderer, stage, gl.getParameter(gl.SAMPLES))
   const overlays = createOverlays(renderer, scene)
-  const pixels = new Uint8Array(MOVIE_SIZE.width * MOVIE_SIZE.height * 4)
-  const smoothEdges = smoothing === 'fxaa' ? createFxaa(pixels, MOVIE_SIZE.width) : null
+  const { width, height } = MOVIE_SIZE
+  const pixels = new Uint8Array(width * height * 4)
+  const planes = new Uint8Array(width * height * 1.5)
+  const smoothEdges =
+    smoothing === 'fxaa' ? createFxaa(planes.subarray(0, width * height), width) : null
   let drawnIndex: number | null = null
   // A context can be lost and restored between two frames, and what it held is gone all the same.
   let wasLost = false
@@ -90,10 +93,11 @@ export async function openPicture(
 
   function readFrame(index: number): void {
     if (drawnIndex !== index) drawLayers(index)
-    gl.readPixels(0, 0, MOVIE_SIZE.width, MOVIE_SIZE.height, gl.RGBA, gl.UNSIGNED_BYTE, pixels)
-    // GL works on the next frame while this one is smoothed, converted and encoded.
+    gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, pixels)
+    // GL works on the next frame while this one is converted, smoothed and encoded.
     drawLayers(index + 1)
     gl.flush()
+    toI420(pixels, width, height, planes)
     if (layersAt(timing, frameTimeMs(index)).actionMs !== null) smoothEdges?.()
   }
 
@@ -101,7 +105,7 @@ export async function openPicture(
     canvas: renderer.domElement,
     draw(index) {
       checked(() => readFrame(index))
-      return pixels
+      return planes
     },
     drawPoster() {
       drawnIndex = null
