@@ -2,28 +2,17 @@ import {
   AudioModule,
   type AudioStreamBuffer,
   getRecordingPermissionsAsync,
-  type PermissionResponse,
   requestRecordingPermissionsAsync,
 } from 'expo-audio'
 import { openSettings } from 'expo-linking'
 import { CLIP_RATE } from '@modules/sound/clip'
 import type { Recording } from '@modules/sound/wav'
-import type {
-  Microphone,
-  MicrophoneAccess,
-  MicrophoneListener,
-  OpenMicrophone,
-} from '../microphone'
+import type { Microphone, MicrophoneListener, OpenMicrophone } from '../microphone'
 import { restorePlaybackMode } from './audioMode'
 import { pauseSwitchChecks } from './muteSwitch'
 
 /** The stream reports no interruption. Its buffers just stop coming. */
 const STALL_MS = 1500
-
-function accessOf({ granted, status }: PermissionResponse): MicrophoneAccess {
-  if (granted) return 'granted'
-  return status === 'denied' ? 'denied' : 'unasked'
-}
 
 function firstChannel({ data, channels, sampleRate }: AudioStreamBuffer): Recording {
   const interleaved = new Float32Array(data)
@@ -69,9 +58,18 @@ async function open({ onSound, onInterrupted }: MicrophoneListener): Promise<Ope
 }
 
 export function createMicrophone(): Microphone {
+  let wasRefused = false
   return {
-    access: async () => accessOf(await getRecordingPermissionsAsync()),
-    requestAccess: async () => accessOf(await requestRecordingPermissionsAsync()),
+    async access() {
+      // Android's status is "denied" also once "Only this time" has run out, when it would ask again.
+      const { granted, canAskAgain } = await getRecordingPermissionsAsync()
+      if (granted) return 'granted'
+      return canAskAgain && !wasRefused ? 'unasked' : 'denied'
+    },
+    async requestAccess() {
+      wasRefused = !(await requestRecordingPermissionsAsync()).granted
+      return wasRefused ? 'denied' : 'granted'
+    },
     open,
     openSettings,
   }

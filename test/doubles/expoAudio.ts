@@ -3,7 +3,8 @@ import { Platform } from 'react-native'
 /** expo-audio as its Swift and Kotlin sources behave, traps included. Tests steer it by `phone`. */
 
 type Listener = (event: unknown) => void
-type Permission = 'granted' | 'denied' | 'undetermined'
+/** `lapsed` is Android's "Only this time" at the next launch. */
+type Permission = 'granted' | 'denied' | 'undetermined' | 'lapsed'
 
 const ANDROID_STALLS_AT = 40
 const isIos = Platform.OS === 'ios'
@@ -160,11 +161,16 @@ export async function setAudioModeAsync(mode: Record<string, unknown>) {
 }
 
 export async function getRecordingPermissionsAsync() {
-  return { status: phone.permission, granted: phone.permission === 'granted' }
+  const { permission } = phone
+  return {
+    status: permission === 'lapsed' ? 'denied' : permission,
+    granted: permission === 'granted',
+    canAskAgain: permission !== 'denied',
+  }
 }
 
 export async function requestRecordingPermissionsAsync() {
-  if (phone.permission === 'undetermined') {
+  if (phone.permission === 'undetermined' || phone.permission === 'lapsed') {
     phone.permission = await new Promise<Permission>((resolve) => (phone.answerPrompt = resolve))
     phone.answerPrompt = null
   }
