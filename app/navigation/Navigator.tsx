@@ -1,15 +1,15 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import { type ComponentType, type ReactElement, Suspense } from 'react'
+import type { ComponentType, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { OverlayHost } from '@components/ui/OverlayHost'
-import { Screen } from '@components/ui/Screen'
 import { COLORS } from '@constants/theme'
 import { GateProvider } from '../gate/GateProvider'
 import { ignoreCoveredScreens } from './ignoreCoveredScreens'
 import type { Routes } from './routes'
 import { SCREENS } from './screens'
+import { DETACHES_COVERED_SCREENS, ScreenShell } from './ScreenShell'
 
 const Stack = createStackNavigator<Routes>()
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.night } }
@@ -18,11 +18,6 @@ const SWIPE_BACK: string[] = ['WorldPicker', 'Packs', 'PackDetail', 'Privacy', '
 
 export function Navigator(): ReactElement {
   const { t } = useTranslation()
-  const loading = (
-    <Screen style={styles.loading}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={COLORS.brass} />
-    </Screen>
-  )
   return (
     <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
       <OverlayHost>
@@ -30,10 +25,11 @@ export function Navigator(): ReactElement {
           <Stack.Navigator
             initialRouteName="Home"
             UNSTABLE_router={ignoreCoveredScreens}
-            screenLayout={({ children }) => <Suspense fallback={loading}>{children}</Suspense>}
+            screenLayout={({ children }) => <ScreenShell>{children}</ScreenShell>}
             screenOptions={({ route }) => ({
               headerShown: false,
               cardStyle: styles.card,
+              detachPreviousScreen: DETACHES_COVERED_SCREENS,
               gestureEnabled: Platform.OS === 'ios' && SWIPE_BACK.includes(route.name),
             })}
           >
@@ -53,5 +49,4 @@ export function Navigator(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
-  loading: { justifyContent: 'center' },
 })

@@ -106,3 +106,16 @@ test('Home loads no 3D code and no models', async ({ page, baseURL }) => {
   await button(page, 'The Duel').click()
   await expect.poll(hasThree).toBe(true)
 })
+
+test('under another screen, Home still holds only the cards that it showed', async ({
+  page,
+  baseURL,
+}) => {
+  await storeScenes(page, baseURL, fullSceneRecords(30))
+  await page.goto('/')
+  await button(page, 'Settings').click()
+  await button(page, 'Privacy').click()
+  const cards = await page.locator('[aria-label^="Movie, "]').count()
+  expect(cards).toBeGreaterThan(0)
+  expect(cards).toBeLessThan(20)
+})

@@ -1,8 +1,9 @@
 import 'react-native'
 
 declare module 'react-native' {
+  /** For the browser. Phones ignore them. */
   interface ViewStyle {
-    /** For the browser. Phones ignore it. */
     touchAction?: 'none'
+    visibility?: 'hidden'
   }
 }
