@@ -27,7 +27,7 @@ import { FrameLoop } from './FrameLoop'
 import { createLiveStage } from './liveStage'
 import { pixelRatioFor } from './quality'
 import { StageCanvas } from './StageCanvas'
-import { StageFailure, StageLoading } from './StageStatus'
+import { StageAdding, StageFailure, StageLoading } from './StageStatus'
 import { useStageContents } from './useStageContents'
 
 interface StageViewProps {
@@ -100,7 +100,7 @@ export function StageView({
     )
   }
 
-  const isShowing = isFocused && isActive && status === 'ready' && size !== null
+  const isShowing = isFocused && isActive && status !== 'loading' && size !== null
   return (
     <View style={[styles.view, style]} onLayout={handleLayout} testID="stage-view">
       <ErrorBoundary fallback={null} onError={() => setHasCrashed(true)}>
@@ -114,6 +114,7 @@ export function StageView({
         </StageCanvas>
       </ErrorBoundary>
       {status === 'loading' && <StageLoading worldId={scene.worldId} />}
+      {status === 'adding' && !playing && <StageAdding />}
     </View>
   )
 }
