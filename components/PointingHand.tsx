@@ -1,6 +1,6 @@
 import Pointer from 'lucide-react-native/icons/pointer'
 import { type ReactElement, useEffect } from 'react'
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -16,14 +16,16 @@ import { Icon } from './ui/Icon'
 export const HAND_SIZE = 52
 
 const MOTIONS = {
-  /** Up from where it is put, again and again. */
-  drag: { x: 70, y: -190, durationMs: 1300, comesBack: false },
-  /** Pokes at what is above it. */
-  tap: { x: 0, y: -14, durationMs: 380, comesBack: true },
+  dragUp: { x: 110, y: -230, durationMs: 1300, comesBack: false },
+  dragLeft: { x: -230, y: 30, durationMs: 1300, comesBack: false },
+  tapAbove: { x: 0, y: -14, durationMs: 380, comesBack: true },
+  tapBelow: { x: 0, y: 14, durationMs: 380, comesBack: true },
 }
 
+export type HandMotion = keyof typeof MOTIONS
+
 interface PointingHandProps {
-  motion: keyof typeof MOTIONS
+  motion: HandMotion
   testID: string
   style: StyleProp<ViewStyle>
 }
@@ -45,7 +47,9 @@ export function PointingHand({ motion, testID, style }: PointingHandProps): Reac
 
   return (
     <Animated.View testID={testID} aria-hidden style={[styles.hand, style, moved]}>
-      <Icon shape={Pointer} size={32} color="ink" />
+      <View style={motion === 'tapBelow' && styles.upsideDown}>
+        <Icon shape={Pointer} size={32} color="ink" />
+      </View>
     </Animated.View>
   )
 }
@@ -65,4 +69,5 @@ const styles = StyleSheet.create({
     boxShadow: glow(COLORS.ink),
     pointerEvents: 'none',
   },
+  upsideDown: { transform: [{ rotate: '180deg' }] },
 })

@@ -6,7 +6,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { Disc } from '@components/ui/Disc'
 import { Hud } from '@components/ui/Panel'
 import { Tool } from '@components/ui/Tool'
@@ -29,7 +29,10 @@ export function EditorHud(): ReactElement {
   const sceneId = scene.id
   const canUndo = useAppSelector((state) => selectCanUndo(state, sceneId))
   const canRedo = useAppSelector((state) => selectCanRedo(state, sceneId))
-  const toolStyle = isLandscape ? styles.fixedTool : styles.tool
+  const toolOf = (label: string): { label: string; style: ViewStyle } => ({
+    label,
+    style: isLandscape ? styles.fixedTool : { flex: label.length },
+  })
 
   const back = (
     <>
@@ -51,20 +54,18 @@ export function EditorHud(): ReactElement {
       <Hud style={[styles.bar, styles.mainBar, !isLandscape && styles.wholeBar]}>
         {!isLandscape && back}
         <Tool
-          label={t('editor.undo')}
+          {...toolOf(t('editor.undo'))}
           icon={Undo2}
           fitted
           disabled={!canUndo || readOnly}
           onPress={() => dispatch(undoEdit(sceneId))}
-          style={toolStyle}
         />
         <Tool
-          label={t('editor.redo')}
+          {...toolOf(t('editor.redo'))}
           icon={Redo2}
           fitted
           disabled={!canRedo || readOnly}
           onPress={() => dispatch(redoEdit(sceneId))}
-          style={toolStyle}
         />
         <Disc
           label={t('editor.play')}
@@ -81,7 +82,7 @@ export function EditorHud(): ReactElement {
           icon={Circle}
           filledIcon
           tone="crimson"
-          size={hud.height + (isLandscape ? 8 : 12)}
+          size={hud.height + 8}
           crowned
           disabled={readOnly}
           onPress={() => navigation.navigate('Perform', { sceneId, mode: 'record' })}
@@ -105,8 +106,7 @@ const styles = StyleSheet.create({
   mainBar: { paddingRight: 0 },
   wholeBar: { flex: 1 },
   divider: { width: OUTLINE, height: 32, borderRadius: 1, backgroundColor: `${COLORS.soft}40` },
-  tool: { flex: 1 },
-  fixedTool: { width: 68 },
+  fixedTool: { width: 72 },
   play: { marginLeft: SPACE.xs, marginRight: SPACE.s },
   record: { marginRight: -OUTLINE },
 })

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } 
 import { StyleSheet, View } from 'react-native'
 import { StageView } from '@components/stage-view/StageView'
 import type { Scene } from '@config/types/scene'
-import { COLORS, SPACE } from '@constants/theme'
+import { COLORS } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
 import { useLiveSound } from '@hooks/useLiveSound'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
@@ -22,7 +22,6 @@ import { EditorHud } from './EditorHud'
 import { editorLayout, isPaletteTab, type TabName } from './editorLayout'
 import { FirstHints } from './FirstHints'
 import { MuteBanner } from './MuteBanner'
-import { ReadOnlyBanner } from './ReadOnlyBanner'
 import { FigureHandles } from './stage/FigureHandles'
 import { FigureTag } from './stage/FigureTag'
 import { SpeechBubble } from './stage/SpeechBubble'
@@ -54,6 +53,7 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
   const [chosenId, select] = useState<string | null>(null)
   const [speech, setSpeech] = useState<Speech | null>(null)
   const [incomingModelId, preload] = useState<string | null>(null)
+  const [drawnModelIds, setDrawnModelIds] = useState<string[] | null>(null)
   const layout = editorLayout(useLayout(), tab)
 
   // Undo can take the chosen figure away, or put it back in a hand.
@@ -64,6 +64,10 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
   const stocked = useMemo(
     () => (incomingModelId ? addPlacement(scene, 'incoming', incomingModelId) : scene),
     [scene, incomingModelId]
+  )
+  // Placed, with models that are still loading. The view itself shows the first load.
+  const arriving = scene.placements.filter(
+    ({ modelId }) => drawnModelIds?.includes(modelId) === false
   )
   const showSpeech = useCallback(
     (next: Speech | null) => {
@@ -77,13 +81,8 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
   useEffect(() => staging.setScene(scene), [staging, scene])
   useEffect(() => view?.wake(), [view, tab, ringedId])
   useEffect(() => void sound.prepare(staging.marks().take), [sound, staging])
-  useFraming(staging, {
-    placements: scene.placements,
-    selected,
-    aspect: layout.aspect,
-    showsCameras: tab === 'Cameras',
-  })
-  useThumbnail(scene, view)
+  useFraming(staging, { placements: scene.placements, selectedId, layout, tab })
+  useThumbnail(scene, view, arriving.length > 0)
   useFocusEffect(useCallback(() => () => void dispatch(flushSaves()), [dispatch]))
 
   return (
@@ -101,10 +100,15 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
                 inset: layout.inset,
               })}
               onDrawn={staging.reportDrawn}
+              onReady={() => setDrawnModelIds(stocked.placements.map(({ modelId }) => modelId))}
               style={StyleSheet.absoluteFill}
             />
             {castOf(scene).map((member) => (
-              <FigureTag key={member.mark.id} member={member} />
+              <FigureTag
+                key={member.mark.id}
+                member={member}
+                isArriving={arriving.includes(member.mark)}
+              />
             ))}
             <StageGestures />
             {selected && isPaletteTab(tab) && !readOnly && <FigureHandles mark={selected} />}
@@ -116,8 +120,7 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
             {speech && <SpeechBubble speech={speech} />}
             <EditorHud />
             <StageShelf tab={tab} />
-            <View style={[styles.banners, layout.stage]}>
-              {readOnly && <ReadOnlyBanner />}
+            <View style={[styles.banner, layout.stage]}>
               <MuteBanner />
             </View>
             <Dock onTab={setTab} />
@@ -131,5 +134,5 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.night },
-  banners: { position: 'absolute', gap: SPACE.s, pointerEvents: 'box-none' },
+  banner: { position: 'absolute', pointerEvents: 'box-none' },
 })

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react'
-import { HAND_SIZE, PointingHand } from '@components/PointingHand'
+import { HAND_SIZE, type HandMotion, PointingHand } from '@components/PointingHand'
 import type { Hint } from '@config/types/settings'
+import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
 import type { ViewPoint } from '@stage/types'
 import { selectSettings } from '@state/selectors'
@@ -15,9 +16,10 @@ const RECORD_DISC_RADIUS = 36
 
 interface Pointing extends ViewPoint {
   hint: Hint
+  motion: HandMotion
 }
 
-function ShownOnce({ hint, x, y }: Pointing): ReactElement {
+function ShownOnce({ hint, motion, x, y }: Pointing): ReactElement {
   const dispatch = useAppDispatch()
 
   useEffect(() => {
@@ -32,7 +34,7 @@ function ShownOnce({ hint, x, y }: Pointing): ReactElement {
   return (
     <PointingHand
       testID={`hint-${hint}`}
-      motion={hint === 'drag' ? 'drag' : 'tap'}
+      motion={motion}
       style={{ left: x - HAND_SIZE / 2, top: y }}
     />
   )
@@ -42,18 +44,33 @@ function ShownOnce({ hint, x, y }: Pointing): ReactElement {
 export function FirstHints({ tab }: { tab: TabName }): ReactElement | null {
   const { scene, selectedId, readOnly } = useEditor()
   const { dock, shelf, hud } = useStage().layout
+  const { isLandscape } = useLayout()
   const { hintsSeen } = useAppSelector(selectSettings)
   const isEmpty = scene.placements.length === 0
   const steps: [isDue: boolean, Pointing][] = [
-    [isEmpty, { hint: 'drag', x: dock.left + FIRST_CARD.x, y: dock.top + FIRST_CARD.y }],
+    [
+      isEmpty,
+      {
+        hint: 'drag',
+        motion: isLandscape ? 'dragLeft' : 'dragUp',
+        x: dock.left + FIRST_CARD.x,
+        y: dock.top + FIRST_CARD.y,
+      },
+    ],
     [
       selectedId !== null,
-      { hint: 'act', x: shelf.left + shelf.width / 2, y: shelf.top + shelf.height - HAND_SIZE / 2 },
+      {
+        hint: 'act',
+        motion: isLandscape ? 'tapBelow' : 'tapAbove',
+        x: shelf.left + shelf.width / 2,
+        y: shelf.top + (isLandscape ? -HAND_SIZE : shelf.height),
+      },
     ],
     [
       scene.placements.length > 1,
       {
         hint: 'record',
+        motion: 'tapAbove',
         x: hud.left + hud.width - RECORD_DISC_RADIUS,
         y: hud.top + hud.height + HAND_SIZE / 4,
       },

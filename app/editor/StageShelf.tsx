@@ -31,7 +31,7 @@ export function StageShelf({ tab }: StageShelfProps): ReactElement {
         />
       )}
       {isPaletteTab(tab) && <StoryOffer />}
-      {tab === 'Cameras' && <ShotPicker />}
+      {tab === 'Cameras' && !layout.isDockTall && <ShotPicker style={styles.low} />}
       {tab === 'Dialogue' && isLandscape && <DialogueSpeakers />}
     </View>
   )
@@ -39,4 +39,5 @@ export function StageShelf({ tab }: StageShelfProps): ReactElement {
 
 const styles = StyleSheet.create({
   shelf: { position: 'absolute', justifyContent: 'center', pointerEvents: 'box-none' },
+  low: { marginTop: 'auto' },
 })

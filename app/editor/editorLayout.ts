@@ -14,6 +14,8 @@ export interface Box {
 export interface EditorLayout {
   hud: Box
   dock: Box
+  /** On a tablet on its side, the dock has room to spare. */
+  isDockTall: boolean
   /** What neither the HUD nor the dock covers. */
   stage: Box
   /** The foot of `stage`, for the action discs and their like. */
@@ -26,8 +28,10 @@ export interface EditorLayout {
 const HUD_HEIGHT = 64
 export const TITLE_TAB_HEIGHT = 28
 const LOW_HUD_HEIGHT = 56
+const NARROW_PHONE = 380
 const SHELF_HEIGHT = 76
 const DOCK_WIDTH = 346
+const TALL_DOCK = 420
 const DOCK_HEIGHTS = { Cast: 234, Props: 234, Titles: 234, Cameras: 322, Dialogue: 396, Music: 396 }
 const SHORTEST_STAGE = { usual: 170, withCameras: 216 }
 /** Five action discs in a row. */
@@ -41,7 +45,7 @@ function boxes({ width, height, insets, isLandscape }: Layout, tab: TabName): [B
     left: left + SPACE.xs,
     top: Math.max(insets.top, SPACE.m) + (isLandscape ? 0 : TITLE_TAB_HEIGHT),
     width: right - left - SPACE.s,
-    height: isLandscape ? LOW_HUD_HEIGHT : HUD_HEIGHT,
+    height: isLandscape || width < NARROW_PHONE ? LOW_HUD_HEIGHT : HUD_HEIGHT,
   }
   const top = hud.top + hud.height + SPACE.m
   const below = { left, top, width: right - left, height: bottom - top }
@@ -61,15 +65,17 @@ function boxes({ width, height, insets, isLandscape }: Layout, tab: TabName): [B
 export function editorLayout(layout: Layout, tab: TabName): EditorLayout {
   const [hud, dock, stage] = boxes(layout, tab)
   const shelf = { ...stage, top: stage.top + stage.height - SHELF_HEIGHT, height: SHELF_HEIGHT }
-  // The shelf is often empty and never solid, so the picture may use half of it.
-  const clearHeight = stage.height - SHELF_HEIGHT / 2
+  const isDockTall = layout.isLandscape && dock.height > TALL_DOCK
+  const isShelfBare = tab === 'Music' || (tab === 'Dialogue' && !layout.isLandscape)
+  // The shelf is never solid, so the picture may use half of it.
+  const clearHeight = stage.height - (isShelfBare ? 0 : SHELF_HEIGHT / 2)
   const inset = {
     top: stage.top,
     left: stage.left,
     right: layout.width - stage.left - stage.width,
     bottom: layout.height - stage.top - clearHeight,
   }
-  return { hud, dock, stage, shelf, inset, aspect: stage.width / clearHeight }
+  return { hud, dock, isDockTall, stage, shelf, inset, aspect: stage.width / clearHeight }
 }
 
 export function isPaletteTab(tab: TabName): boolean {

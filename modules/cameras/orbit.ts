@@ -32,23 +32,24 @@ export const CAMERA_ORBIT: Orbit = {
   span: 0.42,
 }
 
-const LEAN = { share: 0.5, furthest: 0.75, rise: 0.3 }
 const PITCH = { min: 0.12, max: 1.25 }
 /** A view that is wider than this shows more at its sides, and no less in height. */
 const WIDEST_ASPECT = 1.25
-const BACKING_STEP = 0.25
+/** Feet stay above this line of the view, with some floor in front of them. */
+const LOWEST_FEET = -0.72
+/** Each step slides this many metres, and opens the lens a little, or more if sliding can't help. */
+const FITTING = { steps: 120, slide: 0.05, opening: 1.003, cramped: 1.02, widestSpan: 0.95 }
+
+/** A point to keep in view, with this share of the view clear on each side, and half of it below. */
+export interface Subject extends Vec3 {
+  margin: number
+}
 
 export function clampOrbit(orbit: Orbit): Orbit {
   const { focus, pitch, distance } = orbit
   const reach = clamp(distance, ORBIT_LIMITS.nearest, ORBIT_LIMITS.radius)
   const ceiling = Math.asin(Math.min(1, (ORBIT_LIMITS.maxHeight - focus.y) / reach))
   return { ...orbit, pitch: clamp(pitch, PITCH.min, Math.min(PITCH.max, ceiling)), distance: reach }
-}
-
-/** Looks a little towards a mark, which leaves room for the handles round it. */
-export function orbitLeaning(orbit: Orbit, { x, y, z }: Vec3): Orbit {
-  const halfway = { x: x * LEAN.share, y: CENTRE.y + y * LEAN.rise, z: z * LEAN.share }
-  return { ...orbit, focus: withinRadius(halfway, LEAN.furthest) }
 }
 
 export function easeOrbit(from: Orbit, to: Orbit, share: number): Orbit {
@@ -80,14 +81,35 @@ export function orbitCamera(
   }
 }
 
-/** Backs away, as far as the limits allow, until every point is in view. */
-export function orbitShowing(orbit: Orbit, points: readonly Vec3[], aspect: number): Orbit {
-  const camera = orbitCamera(orbit, aspect)
-  const showsAll = points.every((point) => {
-    const { x, y, depth } = screenPosition(camera, point)
-    return depth > 0 && Math.abs(x) * PICTURE_ASPECT <= aspect && Math.abs(y) <= 1
-  })
-  if (showsAll || orbit.distance >= ORBIT_LIMITS.radius) return orbit
-  const further = clampOrbit({ ...orbit, distance: orbit.distance + BACKING_STEP })
-  return orbitShowing(further, points, aspect)
+/**
+ * Slides and opens the lens until every subject is in view. Backing away instead would put the
+ * props on the stage's rim in front of the cast.
+ */
+export function orbitShowing(from: Orbit, subjects: readonly Subject[], aspect: number): Orbit {
+  let orbit = from
+  for (let step = 0; step < FITTING.steps; step++) {
+    const camera = orbitCamera(orbit, aspect)
+    const out = { left: 0, right: 0, above: 0, below: 0 }
+    for (const subject of subjects) {
+      const { x, y, depth } = screenPosition(camera, subject)
+      if (depth <= 0 || y < LOWEST_FEET + subject.margin) out.below = 1
+      else if (y > 1) out.above = 1
+      if ((Math.abs(x) * PICTURE_ASPECT) / aspect > 1 - 2 * subject.margin)
+        out[x < 0 ? 'left' : 'right'] = 1
+    }
+    if (!Object.values(out).includes(1)) break
+
+    const { focus, yaw, span } = orbit
+    const { slide, opening, cramped, widestSpan } = FITTING
+    const aside = pointAlong(focus, yaw + Math.PI / 2, (out.right - out.left) * slide)
+    orbit = {
+      ...orbit,
+      focus:
+        out.above === out.below
+          ? aside
+          : pointAlong(aside, yaw, out.below * slide, out.above * slide),
+      span: Math.min(widestSpan, span * (out.below || (out.left && out.right) ? cramped : opening)),
+    }
+  }
+  return orbit
 }

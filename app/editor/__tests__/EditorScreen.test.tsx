@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
+import { GLView } from 'expo-gl'
 import { BackHandler, View } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
@@ -118,8 +119,30 @@ test('a scene whose pack is lost shows padlocks, and can be played but not chang
   expect(control('Record')).toBeDisabled()
   expect(control('Play')).toBeEnabled()
   expect(screen.queryByLabelText('Delete')).toBeNull()
+  expect(screen.queryByLabelText('Zip')).toBeNull()
+  await press('Music', 'tab')
+  await press('Heroes’ March', 'radio')
+  expect(screen.getByText(/uses a locked pack/)).toBeOnTheScreen()
+  expect(scene().trackId).toBeNull()
+})
+
+test('a model that is still loading shows progress, and leaving waits to photograph it', async () => {
+  const photograph = jest.spyOn(GLView, 'takeSnapshotAsync')
+  const { services } = await openEditor()
+  await layOut()
+  await waitFor(() => expect(photograph).toHaveBeenCalledTimes(1))
+  const { read } = services.assets
+  let finishReading
+  const reading = new Promise((resolve) => (finishReading = resolve))
+  jest.spyOn(services.assets, 'read').mockImplementation((path) => reading.then(() => read(path)))
+
   await press('Zip')
-  expect(scene().placements.at(-1).modelId).toBe('nima')
+  await press('Back')
+  expect(screen.getByLabelText('Loading…')).toBeOnTheScreen()
+  expect(photograph).toHaveBeenCalledTimes(1)
+  await act(async () => finishReading())
+  expect(await screen.findByRole('button', { name: 'New scene' })).toBeOnTheScreen()
+  expect(photograph.mock.calls.length).toBeGreaterThan(1)
 })
 
 test('the system’s Back leaves from any tab, with the work saved', async () => {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Card } from '@components/ui/Card'
-import { Icon } from '@components/ui/Icon'
+import { IconTile } from '@components/ui/IconTile'
 import { Picture } from '@components/ui/Picture'
 import { Text } from '@components/ui/Text'
 import { Toggle } from '@components/ui/Toggle'
@@ -40,9 +40,18 @@ export function CameraCard({
         <Picture uri={still} style={[styles.still, !enabled && styles.off]}>
           {!still && <ActivityIndicator aria-hidden color={COLORS.soft} />}
         </Picture>
+        <View style={styles.sign}>
+          <IconTile
+            icon={enabled ? Video : VideoOff}
+            tone={isActive ? 'blue' : 'dark'}
+            size={24}
+            round
+          />
+        </View>
         <View style={styles.foot}>
-          <Icon shape={enabled ? Video : VideoOff} size={16} />
-          <Text type="heading">{slot}</Text>
+          <Text type="title" style={styles.fill}>
+            {slot}
+          </Text>
         </View>
       </Card>
       <View style={styles.toggle}>
@@ -60,12 +69,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   still: { flex: 1, justifyContent: 'center', backgroundColor: COLORS.night },
   off: { opacity: DISABLED_OPACITY },
+  sign: { position: 'absolute', top: SPACE.xs, left: SPACE.xs },
   foot: {
     height: TARGET - SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
-    paddingLeft: SPACE.xs,
+    paddingLeft: SPACE.m,
   },
-  toggle: { position: 'absolute', right: 5, bottom: 0 },
+  toggle: { position: 'absolute', right: SPACE.s, bottom: 0 },
 })

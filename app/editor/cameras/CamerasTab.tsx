@@ -1,29 +1,30 @@
 import { useIsFocused } from '@react-navigation/native'
 import Ban from 'lucide-react-native/icons/ban'
 import Crosshair from 'lucide-react-native/icons/crosshair'
+import Frame from 'lucide-react-native/icons/frame'
 import { type ReactElement, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { FaceRow } from '@components/FaceRow'
 import { FaceChoice } from '@components/ui/Face'
-import { Icon } from '@components/ui/Icon'
-import { Text } from '@components/ui/Text'
-import { MODELS } from '@config/catalog/models'
 import { SPACE } from '@constants/theme'
 import { useCameraStills } from '@hooks/useCameraStills'
 import { castOf } from '@modules/performance/cast'
 import { followWith } from '@modules/scene/cameras'
 import { useEditor } from '../EditorContext'
+import { Heading } from '../Heading'
 import { useStage } from '../stage/StageContext'
 import { marksEngine } from '../stage/tryOut'
 import { useEdit } from '../useEdit'
 import { CameraCard } from './CameraCard'
+import { ShotPicker } from './ShotPicker'
 
 const FACE_SIZE = 52
 
 export function CamerasTab(): ReactElement {
   const { t } = useTranslation()
   const { scene } = useEditor()
-  const { view } = useStage()
+  const { view, layout } = useStage()
   const edit = useEdit()
   const isFocused = useIsFocused()
   const stills = useCameraStills(
@@ -49,28 +50,16 @@ export function CamerasTab(): ReactElement {
           />
         ))}
       </View>
-      <View style={styles.heading}>
-        <Icon shape={Crosshair} color="brass" />
-        <Text type="heading" numberOfLines={1} style={styles.words}>
-          {follows}
-        </Text>
-      </View>
-      <View role="radiogroup" aria-label={follows}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.faces}
+      <Heading icon={Crosshair} title={follows} style={styles.heading} />
+      <View>
+        <FaceRow
+          label={follows}
+          figures={castOf(scene).map(({ mark }) => mark)}
+          chosenId={targetPlacementId}
+          onChoose={handleFollow}
+          size={FACE_SIZE}
+          style={styles.faces}
         >
-          {castOf(scene).map(({ mark: { id, modelId } }) => (
-            <FaceChoice
-              key={id}
-              label={t(MODELS.get(modelId).nameKey)}
-              modelId={modelId}
-              size={FACE_SIZE}
-              selected={id === targetPlacementId}
-              onPress={() => handleFollow(id)}
-            />
-          ))}
           <FaceChoice
             label={t('editor.cameras.nobody')}
             icon={Ban}
@@ -78,15 +67,21 @@ export function CamerasTab(): ReactElement {
             selected={targetPlacementId === null}
             onPress={() => handleFollow(null)}
           />
-        </ScrollView>
+        </FaceRow>
       </View>
+      {layout.isDockTall && (
+        <>
+          <Heading icon={Frame} title={t('editor.cameras.shot')} style={styles.heading} />
+          <ShotPicker style={styles.shots} />
+        </>
+      )}
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  cards: { flex: 1, maxHeight: 150, flexDirection: 'row', gap: SPACE.s, padding: SPACE.s },
-  heading: { flexDirection: 'row', gap: SPACE.s, paddingHorizontal: SPACE.m, paddingTop: SPACE.xs },
-  words: { flex: 1 },
+  cards: { flex: 1, maxHeight: 170, flexDirection: 'row', gap: SPACE.s, padding: SPACE.s },
+  heading: { paddingHorizontal: SPACE.m, paddingTop: SPACE.xs },
   faces: { gap: SPACE.xs, padding: SPACE.s },
+  shots: { margin: SPACE.s },
 })

@@ -3,7 +3,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face'
 import UsersRound from 'lucide-react-native/icons/users-round'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import type { ViewStyle } from 'react-native'
 import type { IconShape } from '@components/ui/Icon'
 import { Segmented } from '@components/ui/Segmented'
 import { type Shot, SHOTS } from '@config/types/scene'
@@ -13,7 +13,11 @@ import { useEdit } from '../useEdit'
 
 const ICONS: Record<Shot, IconShape> = { wide: Expand, close: ScanFace, shoulder: UsersRound }
 
-export function ShotPicker(): ReactElement {
+interface ShotPickerProps {
+  style: ViewStyle
+}
+
+export function ShotPicker({ style }: ShotPickerProps): ReactElement {
   const { t } = useTranslation()
   const { cameras, activeCamera } = useEditor().scene
   const edit = useEdit()
@@ -27,9 +31,7 @@ export function ShotPicker(): ReactElement {
       }))}
       value={cameras[activeCamera - 1].shot}
       onChange={(shot) => edit((scene) => chooseShot(scene, activeCamera, shot))}
-      style={styles.picker}
+      style={style}
     />
   )
 }
-
-const styles = StyleSheet.create({ picker: { marginTop: 'auto' } })

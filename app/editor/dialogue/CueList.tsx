@@ -13,8 +13,10 @@ import { Press } from '@components/ui/Press'
 import { Row } from '@components/ui/Row'
 import { Text } from '@components/ui/Text'
 import { Tool } from '@components/ui/Tool'
+import { Rescaled, Unscaled } from '@components/WindowScale'
 import type { DialogueCue } from '@config/types/scene'
 import { SPACE } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
 import { moveCue, removeCue } from '@modules/scene/dialogue'
 import { useEditor } from '../EditorContext'
 import { useEdit } from '../useEdit'
@@ -25,6 +27,7 @@ import { useLines } from './useLines'
 export function CueList(): ReactElement {
   const { t } = useTranslation()
   const { scene, readOnly } = useEditor()
+  const { scale } = useLayout()
   const edit = useEdit()
   const lines = useLines()
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
@@ -51,7 +54,7 @@ export function CueList(): ReactElement {
             size={40}
           />
           <View style={styles.words}>
-            <Text type="small" numberOfLines={1}>
+            <Text type="small" numberOfLines={2}>
               {name}
             </Text>
             <View style={styles.detail}>
@@ -79,30 +82,37 @@ export function CueList(): ReactElement {
   }
 
   return (
-    <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.list}>
-      {scene.cues.length === 0 ? (
-        <Text type="note" color="soft" centered style={styles.empty}>
-          {t('dialogue.noCues')}
-        </Text>
-      ) : (
-        <ReorderList
-          items={scene.cues}
-          keyOf={({ id }) => id}
-          nameOf={(cue) => lines.labelsOf(cue).words}
-          renderRow={renderCue}
-          onMove={(from, to) => edit((before) => moveCue(before, from, to))}
-          scrollRef={scrollRef}
-          gap={SPACE.xs}
-          disabled={readOnly}
-        />
-      )}
-      <CueOptions />
-    </Animated.ScrollView>
+    <Unscaled>
+      <Animated.ScrollView
+        ref={scrollRef}
+        contentContainerStyle={{ paddingHorizontal: SPACE.s * scale }}
+      >
+        {scene.cues.length > 0 && (
+          <ReorderList
+            items={scene.cues}
+            keyOf={({ id }) => id}
+            nameOf={(cue) => lines.labelsOf(cue).words}
+            renderRow={(cue, handle) => <Rescaled>{renderCue(cue, handle)}</Rescaled>}
+            onMove={(from, to) => edit((before) => moveCue(before, from, to))}
+            scrollRef={scrollRef}
+            gap={SPACE.xs * scale}
+            disabled={readOnly}
+          />
+        )}
+        <Rescaled>
+          {scene.cues.length === 0 && (
+            <Text type="note" color="soft" centered style={styles.empty}>
+              {t('dialogue.noCues')}
+            </Text>
+          )}
+          <CueOptions />
+        </Rescaled>
+      </Animated.ScrollView>
+    </Unscaled>
   )
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.s },
   empty: { padding: SPACE.s },
   row: { gap: 0, paddingLeft: SPACE.xs },
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },

@@ -1,10 +1,9 @@
 import Mic from 'lucide-react-native/icons/mic'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { FaceRow } from '@components/FaceRow'
 import { Button } from '@components/ui/Button'
-import { FaceChoice } from '@components/ui/Face'
-import { MODELS } from '@config/catalog/models'
 import { SPACE } from '@constants/theme'
 import { useEditor } from '../EditorContext'
 import { useDialogue } from './DialogueContext'
@@ -16,19 +15,14 @@ export function DialogueSpeakers(): ReactElement | null {
   if (!speaker) return null
   return (
     <View style={styles.speakers}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View role="radiogroup" aria-label={t('dialogue.who')} style={styles.faces}>
-          {characters.map(({ id, modelId }) => (
-            <FaceChoice
-              key={id}
-              label={t(MODELS.get(modelId).nameKey)}
-              modelId={modelId}
-              selected={id === speaker.id}
-              onPress={() => select(id)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <FaceRow
+        label={t('dialogue.who')}
+        figures={characters}
+        chosenId={speaker.id}
+        onChoose={select}
+        size={52}
+        style={styles.faces}
+      />
       <Button
         label={t('dialogue.record')}
         icon={Mic}
@@ -49,6 +43,6 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingRight: SPACE.s,
   },
-  faces: { flexDirection: 'row', paddingHorizontal: SPACE.s, paddingTop: 10 },
-  record: { width: 132, minHeight: 60, marginTop: SPACE.xs },
+  faces: { paddingHorizontal: SPACE.s, paddingTop: 10 },
+  record: { width: 128, minHeight: 56, marginTop: 6 },
 })

@@ -50,13 +50,18 @@ export function DialogueTab(): ReactElement {
       icon: ListOrdered,
     },
   ] as const
+  // Three have no room for their icons.
+  const options =
+    scene.clips.length > 0
+      ? lists.map(({ value, label }) => ({ value, label }))
+      : lists.filter(({ value }) => value !== 'voice')
 
   return (
     <View style={styles.tab}>
       {!isLandscape && <DialogueSpeakers />}
       <Segmented
         label={t('dialogue.lists')}
-        options={lists.filter(({ value }) => value !== 'voice' || scene.clips.length > 0)}
+        options={options}
         value={list}
         onChange={showList}
         style={styles.lists}

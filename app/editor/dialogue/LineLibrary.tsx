@@ -12,6 +12,7 @@ import { MODELS } from '@config/catalog/models'
 import type { Placement } from '@config/types/scene'
 import { SPACE } from '@constants/theme'
 import { useServices } from '@context/ServicesContext'
+import { useScaledList } from '@hooks/useScaledList'
 import { addCue, filmLine, type Line, voiceLine } from '@modules/scene/dialogue'
 import { useEditor } from '../EditorContext'
 import { useEdit } from '../useEdit'
@@ -30,6 +31,7 @@ export function LineLibrary({ source, speaker }: LineLibraryProps): ReactElement
   const { system } = useServices()
   const edit = useEdit()
   const lines = useLines()
+  const scaledList = useScaledList()
   const [openClipId, setOpenClipId] = useState<string | null>(null)
   const openClip = scene.clips.find(({ id }) => id === openClipId)
   const isFilm = source === 'film'
@@ -86,6 +88,7 @@ export function LineLibrary({ source, speaker }: LineLibraryProps): ReactElement
   return (
     <>
       <FlashList
+        {...scaledList}
         data={isFilm ? MODELS.get(speaker.modelId).filmLineIds : scene.clips.map(({ id }) => id)}
         keyExtractor={(id) => id}
         renderItem={renderLine}

@@ -32,7 +32,10 @@ export function Dock({ onTab }: DockProps): ReactElement {
           backBehavior="none"
           tabBar={(props) => <TabBar {...props} />}
           screenOptions={{ headerShown: false, sceneStyle: styles.tab }}
-          screenListeners={({ route }) => ({ focus: () => onTab(route.name) })}
+          // On the press and not on focus, so that the dock changes size as its contents change.
+          screenListeners={({ route }) => ({
+            tabPress: () => route.name !== 'Titles' && onTab(route.name),
+          })}
           // The dock is translucent, so a closed tab left in place would show through the open one.
           screenLayout={({ navigation: tabs, route, children }) => {
             const { routes, index } = tabs.getState()

@@ -38,7 +38,7 @@ export function ModelCard({ model, locked, size }: ModelCardProps): ReactElement
   const { view, layout, preload } = useStage()
   const edit = useEdit()
   const name = t(model.nameKey)
-  const [firstWord, ...otherWords] = name.split(' ')
+  const [firstWord, ...otherWords] = name.replace('-', '- ').split(' ')
 
   const { pan, unlessDragged } = useStageDrag(`card-${model.id}`, () => {
     if (!view) return null

@@ -4,6 +4,7 @@ import Shapes from 'lucide-react-native/icons/shapes'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { SideScroll } from '@components/SideScroll'
 import { Icon } from '@components/ui/Icon'
 import { Segmented } from '@components/ui/Segmented'
 import { Text } from '@components/ui/Text'
@@ -17,21 +18,20 @@ import { useAppSelector } from '@hooks/useStore'
 import type { ViewSize } from '@stage/types'
 import { selectOwnedPackIds } from '@state/selectors'
 import { useEditor } from '../EditorContext'
-import type { Box } from '../editorLayout'
+import type { EditorLayout } from '../editorLayout'
 import { useStage } from '../stage/StageContext'
 import { ModelCard } from './ModelCard'
+import { ReadOnlyNotice } from './ReadOnlyNotice'
 
 export type PaletteFilter = 'world' | 'all'
 
-const ROW_CARD = { width: 72, height: 94 }
+const ROW_CARD = { width: 74, height: 94 }
 const CARD_GAP = 6
-const TALL_DOCK = 380
 
-function gridCard(dock: Box): ViewSize {
-  const isTall = dock.height > TALL_DOCK
-  const columns = isTall ? 3 : 4
+function gridCard({ dock, isDockTall }: EditorLayout): ViewSize {
+  const columns = isDockTall ? 3 : 4
   const width = Math.floor((dock.width - 2 * (OUTLINE + SPACE.s) + CARD_GAP) / columns) - CARD_GAP
-  return { width, height: isTall ? 118 : 80 }
+  return { width, height: isDockTall ? 118 : 74 }
 }
 
 interface PaletteProps {
@@ -42,7 +42,7 @@ interface PaletteProps {
 
 export function Palette({ kinds, filter, onFilter }: PaletteProps): ReactElement {
   const { t } = useTranslation()
-  const { scene } = useEditor()
+  const { scene, readOnly } = useEditor()
   const { layout } = useStage()
   const { isLandscape } = useLayout()
   const ownedPackIds = useAppSelector(selectOwnedPackIds)
@@ -53,10 +53,12 @@ export function Palette({ kinds, filter, onFilter }: PaletteProps): ReactElement
     )
     .map((model) => ({ model, locked: !ownedPackIds.includes(model.packId) }))
     .sort((one, other) => Number(one.locked) - Number(other.locked))
-  const size = isLandscape ? gridCard(layout.dock) : ROW_CARD
+  const size = isLandscape ? gridCard(layout) : ROW_CARD
+  const Scroll = isLandscape ? ScrollView : SideScroll
   const placed = scene.placements.length
   const countColor = placed < MAX_PLACEMENTS ? 'soft' : 'brass'
 
+  if (readOnly) return <ReadOnlyNotice />
   return (
     <>
       <View style={styles.header}>
@@ -80,17 +82,14 @@ export function Palette({ kinds, filter, onFilter }: PaletteProps): ReactElement
           <Text type="small" color={countColor}>{`${placed}/${MAX_PLACEMENTS}`}</Text>
         </View>
       </View>
-      <ScrollView
-        key={String(isLandscape)}
-        horizontal={!isLandscape}
-        showsHorizontalScrollIndicator={false}
+      <Scroll
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.cards, isLandscape && styles.grid]}
       >
         {cards.map((card) => (
           <ModelCard key={card.model.id} {...card} size={size} />
         ))}
-      </ScrollView>
+      </Scroll>
     </>
   )
 }

@@ -2,29 +2,38 @@ import Clock from 'lucide-react-native/icons/clock'
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { IconTile } from '@components/ui/IconTile'
 import { Press } from '@components/ui/Press'
 import { MODELS } from '@config/catalog/models'
-import { RADIUS, TARGET } from '@constants/theme'
+import { COLORS, RADIUS, TARGET } from '@constants/theme'
 import { useAppSelector } from '@hooks/useStore'
+import { clamp } from '@modules/math/scalar'
 import type { CastMember } from '@modules/performance/cast'
 import { selectOwnedPackIds } from '@state/selectors'
 import { useEditor } from '../EditorContext'
 import { figureOutline } from './figureOutline'
 import { Pinned } from './Pinned'
+import { useStage } from './StageContext'
 
 interface FigureTagProps {
   member: CastMember
+  /** Its model is still loading. */
+  isArriving: boolean
 }
 
 /**
  * Carries a figure's padlock or clock, and lets keyboards and screen readers select it. It lies
- * under the stage's gestures, so fingers never meet it.
+ * under the stage's gestures, so fingers never meet it, and waits at the border while its figure
+ * is out of view.
  */
-export function FigureTag({ member: { mark, weaponModelId } }: FigureTagProps): ReactElement {
+export function FigureTag({
+  member: { mark, weaponModelId },
+  isArriving,
+}: FigureTagProps): ReactElement {
   const { t } = useTranslation()
   const { select } = useEditor()
+  const { left, top, width, height } = useStage().layout.stage
   const ownedPackIds = useAppSelector(selectOwnedPackIds)
   const isLocked = [mark.modelId, weaponModelId].some(
     (modelId) => modelId && !ownedPackIds.includes(MODELS.get(modelId).packId)
@@ -34,12 +43,12 @@ export function FigureTag({ member: { mark, weaponModelId } }: FigureTagProps): 
     <Pinned
       locate={(view, marks) => {
         const outline = figureOutline(view, marks, mark.id)
-        return (
-          outline && {
-            x: outline.x - TARGET / 2,
-            y: (outline.top + 2 * outline.bottom) / 3 - TARGET / 2,
-          }
-        )
+        if (!outline) return null
+        const waist = (outline.top + 2 * outline.bottom) / 3
+        return {
+          x: clamp(outline.x - TARGET / 2, left, left + width - TARGET),
+          y: clamp(waist - TARGET / 2, top, top + height - TARGET),
+        }
       }}
     >
       <Press
@@ -47,13 +56,18 @@ export function FigureTag({ member: { mark, weaponModelId } }: FigureTagProps): 
         onPress={() => select(mark.id)}
         style={styles.tag}
       >
+        {isArriving && (
+          <ActivityIndicator aria-label={t('common.loading')} size="large" color={COLORS.white} />
+        )}
         {(isLocked || mark.startsOffstage) && (
-          <IconTile
-            icon={isLocked ? Lock : Clock}
-            tone={isLocked ? 'brass' : 'blue'}
-            size={30}
-            round
-          />
+          <View style={styles.badge}>
+            <IconTile
+              icon={isLocked ? Lock : Clock}
+              tone={isLocked ? 'brass' : 'blue'}
+              size={24}
+              round
+            />
+          </View>
         )}
       </Press>
     </Pinned>
@@ -62,4 +76,5 @@ export function FigureTag({ member: { mark, weaponModelId } }: FigureTagProps): 
 
 const styles = StyleSheet.create({
   tag: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  badge: { position: 'absolute', right: 0, bottom: 0 },
 })

@@ -9,8 +9,8 @@ export type Seat = [side: -1 | 1, row: -1 | 0 | 1]
 
 /** The room that a handle and its caption take. */
 export const HANDLE = { width: 76, height: 65 }
-const CLEARANCE = 34
-const BULGE = 14
+const CLEARANCE = 42
+const BULGE = 12
 
 /** The top left of a handle in the ring round a figure. The ring stays whole and on the stage. */
 export function handlePlace(

@@ -1,5 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { useEffect, useEffectEvent, useRef } from 'react'
+import {
+  type NavigationAction,
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { WORLDS } from '@config/catalog/worlds'
 import type { Frame } from '@config/types/frame'
 import type { Camera, Scene } from '@config/types/scene'
@@ -25,25 +30,34 @@ function groupPhoto(scene: Scene): Frame {
   return marksEngine({ ...scene, cameras }).frameAt(0)
 }
 
-/** Photographs the scene for Home when its marks have settled, and on the way out. */
-export function useThumbnail(scene: Scene, view: StageHandle | null): void {
+/**
+ * Photographs the scene for Home when its marks have settled, and on the way out. While a newly
+ * placed model is loading, the way out waits for the photograph.
+ */
+export function useThumbnail(scene: Scene, view: StageHandle | null, isLoading: boolean): void {
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
   const { placements } = scene
   const pictured = useRef(scene.thumbnailPath ? placements : null)
+  const latest = useRef(Promise.resolve())
+  const [wayOut, setWayOut] = useState<NavigationAction | null>(null)
 
-  const photograph = useEffectEvent(async () => {
-    if (!view || pictured.current === placements) return
+  async function takeAndSave(stage: StageHandle): Promise<void> {
     pictured.current = placements
     const { width, height } = THUMBNAIL
-    const jpeg = await view.snapshot(groupPhoto(scene), width, height).catch(() => null)
+    const jpeg = await stage.snapshot(groupPhoto(scene), width, height).catch(() => null)
     if (pictured.current !== placements) return
     if (jpeg) {
       await dispatch(saveThumbnail(scene.id, jpeg))
       await dispatch(flushSaves())
     } else pictured.current = null
+  }
+
+  const photograph = useEffectEvent(() => {
+    if (view && pictured.current !== placements) latest.current = takeAndSave(view)
+    return latest.current
   })
 
   useEffect(() => {
@@ -53,4 +67,9 @@ export function useThumbnail(scene: Scene, view: StageHandle | null): void {
   }, [placements, isFocused, isForeground])
 
   useEffect(() => navigation.addListener('beforeRemove', () => photograph()), [navigation])
+
+  usePreventRemove(isLoading || wayOut !== null, ({ data }) => setWayOut(wayOut ?? data.action))
+  useEffect(() => {
+    if (wayOut) void photograph().finally(() => navigation.dispatch(wayOut))
+  }, [navigation, wayOut])
 }

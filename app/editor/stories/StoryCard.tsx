@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { Card } from '@components/ui/Card'
 import { Face } from '@components/ui/Face'
-import { Fill } from '@components/ui/Fill'
+import { Picture } from '@components/ui/Picture'
 import { Text } from '@components/ui/Text'
+import { WORLDS } from '@config/catalog/worlds'
 import type { Story } from '@config/types/story'
-import { RADIUS, SPACE } from '@constants/theme'
+import { COLORS, RADIUS, SPACE } from '@constants/theme'
 
 interface StoryCardProps {
   story: Story
@@ -19,12 +20,12 @@ export function StoryCard({ story, onPress, style }: StoryCardProps): ReactEleme
   const title = t(`stories.${story.id}.title`)
   return (
     <Card label={title} accent="brass" radius={RADIUS.panel} onPress={onPress} style={style}>
-      <View style={styles.cast}>
-        <Fill tone="violet" radius={0} outlined={false} />
+      <Picture path={WORLDS.get(story.worldId).picturePath} style={styles.cast}>
+        <View style={styles.scrim} />
         {Object.keys(story.cast).map((modelId) => (
           <Face key={modelId} modelId={modelId} size={54} />
         ))}
-      </View>
+      </Picture>
       <View style={styles.words}>
         <Text type="heading" color="brass" centered>
           {title}
@@ -39,5 +40,6 @@ export function StoryCard({ story, onPress, style }: StoryCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   cast: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.m },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: `${COLORS.dusk}99` },
   words: { gap: SPACE.xs, padding: SPACE.m },
 })

@@ -2,14 +2,14 @@ import Mic from 'lucide-react-native/icons/mic'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { CircularProgress } from 'react-native-circular-progress'
 import { Disc } from '@components/ui/Disc'
 import { FittedText } from '@components/ui/FittedText'
 import { Meter } from '@components/ui/Meter'
 import { MAX_CLIP_MS } from '@config/limits'
-import { COLORS, SPACE } from '@constants/theme'
+import { SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
 import { formatClock } from '@modules/text/clock'
+import { TimeRing } from './TimeRing'
 
 const RING = { size: 168, width: 10 }
 const DISC_SIZE = 132
@@ -43,14 +43,7 @@ export function HoldToTalk({
       </View>
       <View style={styles.ring}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <CircularProgress
-            {...RING}
-            fill={(elapsedMs / MAX_CLIP_MS) * 100}
-            rotation={0}
-            lineCap="round"
-            tintColor={COLORS.brass}
-            backgroundColor={COLORS.track}
-          />
+          <TimeRing {...RING} share={elapsedMs / MAX_CLIP_MS} />
         </View>
         <Disc
           label={t(isRecording ? 'recorder.listening' : 'recorder.hold')}

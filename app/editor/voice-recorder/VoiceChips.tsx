@@ -10,11 +10,11 @@ import { FittedText } from '@components/ui/FittedText'
 import { Icon } from '@components/ui/Icon'
 import { IconTile } from '@components/ui/IconTile'
 import { Press } from '@components/ui/Press'
-import { Text } from '@components/ui/Text'
 import { MODELS } from '@config/catalog/models'
 import { VOICE_FILTERS, type VoiceFilter } from '@config/types/scene'
 import { COLORS, RADIUS, SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
+import { Heading } from '../Heading'
 
 /** The first character who would sound like that. */
 function modelFor(filter: VoiceFilter): string | undefined {
@@ -31,10 +31,7 @@ export function VoiceChips({ value, onChange }: VoiceChipsProps): ReactElement {
   const faceSize = useLayout().isLandscape ? 44 : 58
   return (
     <View style={styles.voices}>
-      <View style={styles.row}>
-        <Icon shape={WandSparkles} color="brass" />
-        <Text type="heading">{t('voices.pick')}</Text>
-      </View>
+      <Heading icon={WandSparkles} title={t('voices.pick')} />
       <View role="radiogroup" aria-label={t('voices.pick')} style={styles.row}>
         {VOICE_FILTERS.map((filter) => {
           const isChosen = filter === value

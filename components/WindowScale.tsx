@@ -1,0 +1,52 @@
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useLayout } from '@hooks/useLayout'
+
+interface WindowScaleProps {
+  children: ReactNode
+}
+
+/**
+ * Fills its parent, and undoes the scaling of large screens. It goes round the scroll view of a
+ * `ReorderList`, whose library takes a window pixel for a layout pixel, so rows would outrun fingers.
+ */
+export function Unscaled({ children }: WindowScaleProps): ReactElement {
+  const { scale } = useLayout()
+  const size = `${100 * scale}%` as const
+  return (
+    <View style={styles.room}>
+      <View
+        style={[
+          styles.fromCorner,
+          styles.loose,
+          { width: size, height: size, transform: [{ scale: 1 / scale }] },
+        ]}
+      >
+        {children}
+      </View>
+    </View>
+  )
+}
+
+/** Draws one part inside `Unscaled` as large as the rest of the app. */
+export function Rescaled({ children }: WindowScaleProps): ReactElement {
+  const { scale } = useLayout()
+  const [height, setHeight] = useState(0)
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[
+        styles.fromCorner,
+        { width: `${100 / scale}%`, marginBottom: height * (scale - 1), transform: [{ scale }] },
+      ]}
+    >
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  loose: { position: 'absolute' },
+  fromCorner: { transformOrigin: 'top left' },
+})
