@@ -1,10 +1,11 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react'
 import type { ScreenProps } from '@app/navigation/routes'
-import { Backdrop } from '@components/ui/Backdrop'
+import { Screen } from '@components/ui/Screen'
 import type { Take } from '@config/types/performance'
 import { PlaySet } from './play/PlaySet'
 import { RecordEntrance } from './record/RecordEntrance'
 import { useKeptTake } from './useKeptTake'
+import { Waiting } from './Waiting'
 
 export function PerformScreen({ navigation, route }: ScreenProps<'Perform'>): ReactElement {
   const { sceneId, mode, hasNewMoves } = route.params
@@ -18,7 +19,12 @@ export function PerformScreen({ navigation, route }: ScreenProps<'Perform'>): Re
 
   useEffect(() => void loadKeptTake().then(setTake), [loadKeptTake])
 
-  if (!take) return <Backdrop />
+  if (!take)
+    return (
+      <Screen>
+        <Waiting />
+      </Screen>
+    )
   if (mode === 'record')
     return <RecordEntrance take={take} onMovie={handleMovie} onLeave={handleLeave} />
   return (

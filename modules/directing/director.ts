@@ -1,3 +1,4 @@
+import type { Frame } from '@config/types/frame'
 import type { ActEvent, GoEvent, Performance, Take } from '@config/types/performance'
 import type { CameraSlot } from '@config/types/scene'
 import { AUTO_CAMERA_STEP_MS, chooseCamera, withAutoCuts } from '@modules/cameras/autoCamera'
@@ -69,6 +70,11 @@ export class Director {
 
   actionMs(): number {
     return actionPosition(this.shoot, this.now, this.lengths())
+  }
+
+  /** What the picture shows at this instant, which may be a little after the last input. */
+  frame(): Frame {
+    return this.engine.frameAt(actionPosition(this.shoot, this.options.clock(), this.lengths()))
   }
 
   /** How far the countdown, the crawl or the credits have run. */

@@ -1,11 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { MAX_MOVIE_MS } from '@config/limits'
-import { selectMovies, selectScene } from '@state/selectors'
-import { productsBought, productsRestored } from '@state/slices/packSlice'
-import { loadTake } from '@state/workflows/movies'
-import { keepMoves, loadKeptMoves } from '@state/workflows/moves'
-import { DUELLISTS, duelTake, filmCue, mark } from '@test/fixtures/takes'
-import { layOut, press, renderApp, setAppState, storeScene } from '@test/renderApp'
+import { selectMovies } from '@state/selectors'
+import { duelTake, filmCue, mark } from '@test/fixtures/takes'
+import { openEditor } from '@test/openEditor'
+import { layOut, press, setAppState } from '@test/renderApp'
 
 let now
 beforeEach(() => {
@@ -17,28 +15,6 @@ afterEach(() => jest.restoreAllMocks())
 async function wait(ms) {
   now += ms
   await act(() => new Promise((resolve) => requestAnimationFrame(resolve)))
-}
-
-async function openEditor({ moves = null, isPackLost = false, ...fields } = {}) {
-  const app = await renderApp({
-    async prepare(store) {
-      if (isPackLost) store.dispatch(productsBought(['scenonaut.pack.eclipse']))
-      const id = storeScene(store, { title: 'Duel', placements: DUELLISTS, ...fields })
-      if (moves) await store.dispatch(keepMoves(id, moves))
-      store.dispatch(productsRestored([]))
-      return id
-    },
-  })
-  await press(/^Duel/)
-  const { store, prepared } = app
-  return {
-    ...app,
-    keptMoves: () => store.dispatch(loadKeptMoves(prepared)),
-    async recordedTake() {
-      await waitFor(() => expect(selectMovies(store.getState())).toHaveLength(1))
-      return store.dispatch(loadTake(selectMovies(store.getState())[0].id))
-    },
-  }
 }
 
 async function untilSetIsUp() {
@@ -201,14 +177,14 @@ describe('Play', () => {
   })
 
   test('a read-only scene plays, and keeps nothing', async () => {
-    const { store, prepared } = await openEditor({
+    const { scene } = await openEditor({
       isPackLost: true,
       placements: [mark('hero', 'kito')],
     })
     await rehearse()
     await press('Swing')
     await press('Pause')
-    expect(selectScene(store.getState(), prepared).performancePath).toBeNull()
+    expect(scene().performancePath).toBeNull()
     expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled()
   })
 })

@@ -2,12 +2,11 @@ import LogIn from 'lucide-react-native/icons/log-in'
 import LogOut from 'lucide-react-native/icons/log-out'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { ActionDiscs } from '@components/ActionDiscs'
-import { FaceChoice } from '@components/ui/Face'
+import { FaceRow } from '@components/FaceRow'
 import { Text } from '@components/ui/Text'
 import { Tool } from '@components/ui/Tool'
-import { MODELS } from '@config/catalog/models'
 import { SPACE } from '@constants/theme'
 import type { CastMember } from '@modules/performance/cast'
 import { useDirected } from './useDirector'
@@ -60,25 +59,15 @@ export function CastFaces({ set, size }: CastControlProps): ReactElement {
     )
   return (
     <View style={styles.cast}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        role="radiogroup"
-        aria-label={t('perform.cast')}
-        contentContainerStyle={styles.faces}
-      >
-        {cast.map(({ mark }) => (
-          <FaceChoice
-            key={mark.id}
-            label={t(MODELS.get(mark.modelId).nameKey)}
-            modelId={mark.modelId}
-            size={size}
-            selected={mark === star.mark}
-            silent
-            onPress={() => select(mark.id)}
-          />
-        ))}
-      </ScrollView>
+      <FaceRow
+        label={t('perform.cast')}
+        figures={cast.map(({ mark }) => mark)}
+        chosenId={star.mark.id}
+        onChoose={select}
+        size={size}
+        silent
+        style={styles.faces}
+      />
       <EntranceTool set={set} star={star} />
     </View>
   )

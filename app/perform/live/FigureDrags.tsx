@@ -31,7 +31,7 @@ export function FigureDrags({ set: { director, stage, select } }: FigureDragsPro
   const [fingers] = useState(() => new Map<number, Finger>())
 
   function handleDown({ changedTouches }: GestureTouchEvent): void {
-    const { figures, camera } = director.engine.frameAt(director.actionMs())
+    const { figures, camera } = director.frame()
     for (const touch of changedTouches) {
       const start = pointOf(touch)
       const pickedId = stage.current?.pick(start)

@@ -12,6 +12,7 @@ import { useLayout } from '@hooks/useLayout'
 import { PICTURE_ASPECT } from '@modules/cameras/projection'
 import { lineAt } from '@modules/performance/lines'
 import type { StagePicture } from '@stage/types'
+import { Waiting } from '../Waiting'
 import { Countdown } from './Countdown'
 import { FigureDrags } from './FigureDrags'
 import { useDirected } from './useDirector'
@@ -28,7 +29,7 @@ interface LivePictureProps {
 export function LivePicture({ set, accent, children }: LivePictureProps): ReactElement {
   const { t } = useTranslation()
   const window = useLayout()
-  const { director, stage, star, onStageReady } = set
+  const { director, stage, star, isStageReady, onStageReady } = set
   const { engine } = director
   const { scene, captions } = engine.take
   const [width, setWidth] = useState(0)
@@ -41,8 +42,7 @@ export function LivePicture({ set, accent, children }: LivePictureProps): ReactE
   useWakeWhilePaused(set)
 
   function picture(): StagePicture {
-    if (phase === 'action') director.send({ type: 'tick' })
-    return { frame: engine.frameAt(director.actionMs()), ringedIds: star && [star.mark.id] }
+    return { frame: director.frame(), ringedIds: star && [star.mark.id] }
   }
 
   return (
@@ -69,6 +69,7 @@ export function LivePicture({ set, accent, children }: LivePictureProps): ReactE
         />
         <FigureDrags set={set} />
         {scene.captionsEnabled && cueId ? <Caption text={captions[cueId]} /> : null}
+        {isStageReady && (phase === 'ready' || phase === 'wrapped') && <Waiting />}
         {phase === 'countdown' && <Countdown director={director} />}
         {(phase === 'crawl' || phase === 'credits') && (
           <>

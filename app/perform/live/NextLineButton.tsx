@@ -39,7 +39,7 @@ export function NextLineButton({ director, shape }: NextLineButtonProps): ReactE
       style={[styles.button, styles[shape]]}
     >
       <Fill tone="brass" radius={RADIUS.large} lip glowing />
-      <Face modelId={speaker?.modelId} size={shape === 'small' ? 34 : 48} />
+      <Face modelId={speaker?.modelId} size={shape === 'wide' ? 48 : 36} />
       {shape === 'wide' ? (
         <>
           <View style={styles.words}>

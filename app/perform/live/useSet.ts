@@ -14,6 +14,7 @@ export interface LiveSet {
   /** Whom the action discs command. */
   star: CastMember | undefined
   select(placementId: string): void
+  isStageReady: boolean
   onStageReady(): void
 }
 
@@ -30,6 +31,7 @@ export function useSet(options: Omit<DirectingOptions, 'isStageReady'>): LiveSet
     cast,
     star: cast.find(({ mark }) => mark.id === selectedId) ?? cast[0],
     select,
+    isStageReady,
     onStageReady: () => setStageReady(true),
   }
 }

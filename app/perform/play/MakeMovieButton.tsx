@@ -1,11 +1,14 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard'
+import Hourglass from 'lucide-react-native/icons/hourglass'
 import Scissors from 'lucide-react-native/icons/scissors'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import type { ViewStyle } from 'react-native'
+import { Button } from '@components/ui/Button'
 import { Confirm } from '@components/ui/Confirm'
 import { Tool } from '@components/ui/Tool'
 import type { Take } from '@config/types/performance'
+import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch } from '@hooks/useStore'
 import { endingAt } from '@modules/performance/performance'
 import { formatClock } from '@modules/text/clock'
@@ -17,12 +20,19 @@ interface MakeMovieButtonProps {
   disabled: boolean
   finish(): Promise<Take>
   onMovie(movieId: string): void
+  style: ViewStyle
 }
 
 /** Makes a movie of the kept moves, without sitting through them. */
-export function MakeMovieButton({ disabled, finish, onMovie }: MakeMovieButtonProps): ReactElement {
+export function MakeMovieButton({
+  disabled,
+  finish,
+  onMovie,
+  style,
+}: MakeMovieButtonProps): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const { isLandscape } = useLayout()
   const [step, setStep] = useState<'idle' | 'busy' | 'noRoom' | { tooLong: Take }>('idle')
 
   async function make(take: Take): Promise<void> {
@@ -41,18 +51,27 @@ export function MakeMovieButton({ disabled, finish, onMovie }: MakeMovieButtonPr
     else await make(take)
   }
 
+  const isBusy = step === 'busy'
+  const control = {
+    label: t('perform.makeMovie'),
+    tone: 'brass',
+    disabled,
+    onPress: isBusy ? undefined : () => void handlePress(),
+    style,
+  } as const
   return (
     <>
-      <Tool
-        label={t('perform.makeMovie')}
-        icon={Clapperboard}
-        tone="brass"
-        color="ink"
-        fitted
-        disabled={disabled || step === 'busy'}
-        onPress={() => void handlePress()}
-        style={styles.button}
-      />
+      {isLandscape ? (
+        <Button {...control} icon={Clapperboard} busy={isBusy} />
+      ) : (
+        <Tool
+          {...control}
+          icon={isBusy ? Hourglass : Clapperboard}
+          aria-busy={isBusy}
+          color="ink"
+          fitted
+        />
+      )}
       {step === 'noRoom' && <NoRoomDialog onClose={() => setStep('idle')} />}
       {typeof step === 'object' && (
         <Confirm
@@ -69,5 +88,3 @@ export function MakeMovieButton({ disabled, finish, onMovie }: MakeMovieButtonPr
     </>
   )
 }
-
-const styles = StyleSheet.create({ button: { flex: 1.8, paddingHorizontal: 6 } })

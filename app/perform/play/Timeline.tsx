@@ -1,7 +1,7 @@
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import Video from 'lucide-react-native/icons/video'
-import { type ReactElement, type ReactNode, useRef, useState } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { Gesture, GestureDetector, ScrollView } from 'react-native-gesture-handler'
@@ -11,7 +11,7 @@ import { Icon } from '@components/ui/Icon'
 import { Panel } from '@components/ui/Panel'
 import { Text } from '@components/ui/Text'
 import { Tool } from '@components/ui/Tool'
-import { SPACE } from '@constants/theme'
+import { COLORS, SPACE } from '@constants/theme'
 import { useViewPoint, type WindowPoint } from '@hooks/useViewPoint'
 import {
   type Block,
@@ -31,6 +31,7 @@ import { HEAD_WIDTH, ROW_HEIGHT, TimelineRow } from './TimelineRow'
 const SPAN_STEP_MS = 10_000
 const FINGER_SLACK = 14
 const SCRUB_SLOP = 4
+const ROW_KEYS: Partial<Record<string, number>> = { PageUp: -1, PageDown: 1 }
 
 interface Track {
   id: string
@@ -52,6 +53,8 @@ export function Timeline({
 }: TimelineProps): ReactElement {
   const { t } = useTranslation()
   const ruler = useRef<View>(null)
+  const figureRows = useRef<ScrollView>(null)
+  const [figuresHeight, setFiguresHeight] = useState(0)
   const pointOf = useViewPoint(ruler)
   const [width, setWidth] = useState(0)
   const [tapped, setTapped] = useState<{ trackId: string; starId?: string }>()
@@ -80,24 +83,38 @@ export function Timeline({
 
   // Delete is offered for the block under the playhead, in the row that was tapped or selected last.
   const trackId = tapped?.starId === star?.mark.id ? tapped?.trackId : star?.mark.id
-  const blocks = [...figureTracks, ...sceneTracks].find(({ id }) => id === trackId)?.blocks ?? []
+  const tracks = [...figureTracks, ...sceneTracks]
+  const trackIndex = tracks.findIndex(({ id }) => id === trackId)
+  const blocks = tracks[trackIndex]?.blocks ?? []
   const chosenIndex = useDirected(director, () =>
     director.shoot.phase === 'paused' ? blockNear(blocks, director.actionMs(), 0) : -1
   )
   const chosen: Block | undefined = blocks[chosenIndex]
   const isDeletable = chosen && (chosen.row === 'lines' || chosen.events.length > 0)
 
+  const starMiddle = star ? (cast.indexOf(star) + 0.5) * ROW_HEIGHT : 0
+  useEffect(() => {
+    figureRows.current?.scrollTo({
+      y: Math.max(0, starMiddle - figuresHeight / 2),
+      animated: false,
+    })
+  }, [starMiddle, figuresHeight])
+
   const msAt = (touch: WindowPoint): number =>
     clamp(Math.round(pointOf(touch).x / pixelsPerMs), 0, spanMs - 1)
   const seek = (ms: number): void => director.send({ type: 'seek', ms })
+
+  function choose(track: Track): void {
+    const isFigure = figureTracks.includes(track)
+    if (isFigure) select(track.id)
+    setTapped({ trackId: track.id, starId: isFigure ? track.id : star?.mark.id })
+  }
 
   function handleTap(track: Track, touch: WindowPoint): void {
     const ms = msAt(touch)
     const block: Block | undefined =
       track.blocks[blockNear(track.blocks, ms, FINGER_SLACK / pixelsPerMs)]
-    const isFigure = figureTracks.includes(track)
-    if (isFigure) select(track.id)
-    setTapped({ trackId: track.id, starId: isFigure ? track.id : star?.mark.id })
+    choose(track)
     seek(block ? clamp(ms, block.startMs, Math.max(block.startMs, block.endMs - 1)) : ms)
   }
 
@@ -109,6 +126,8 @@ export function Timeline({
     <TimelineRow
       key={track.id}
       {...track}
+      isCurrent={track.id === trackId}
+      cast={cast}
       chosen={chosen}
       pixelsPerMs={pixelsPerMs}
       onTap={(touch) => handleTap(track, touch)}
@@ -116,7 +135,13 @@ export function Timeline({
   )
 
   return (
-    <Panel style={[styles.panel, style]}>
+    <Panel
+      onKeyDown={({ nativeEvent: { key } }) => {
+        const steps = ROW_KEYS[key]
+        if (steps) choose(tracks[clamp(trackIndex + steps, 0, tracks.length - 1)])
+      }}
+      style={[styles.panel, style]}
+    >
       <GestureDetector gesture={scrub} touchAction="pan-y">
         <View collapsable={false} style={styles.shrinking}>
           <Adjustable
@@ -139,10 +164,16 @@ export function Timeline({
                 {formatClock(spanMs)}
               </Text>
             </View>
-            <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} style={styles.figures}>
+            <ScrollView
+              ref={figureRows}
+              tabIndex={0}
+              showsVerticalScrollIndicator={false}
+              onLayout={({ nativeEvent }) => setFiguresHeight(nativeEvent.layout.height)}
+              style={styles.figures}
+            >
               {figureTracks.map(row)}
             </ScrollView>
-            {sceneTracks.map(row)}
+            <View style={styles.sceneRows}>{sceneTracks.map(row)}</View>
             <Playhead
               director={director}
               clock={formatClock(second * 1000)}
@@ -166,7 +197,7 @@ export function Timeline({
 }
 
 const styles = StyleSheet.create({
-  panel: { justifyContent: 'center', padding: SPACE.s, paddingRight: SPACE.m },
+  panel: { justifyContent: 'center', padding: SPACE.s, paddingTop: 5, paddingRight: SPACE.m },
   shrinking: { flexShrink: 1 },
   ruler: {
     height: 24,
@@ -175,8 +206,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  // Half a row peeps out, to show that more can be scrolled to.
-  figures: { flexGrow: 0, maxHeight: ROW_HEIGHT * 3.5 },
+  figures: { flexGrow: 0 },
+  sceneRows: { marginTop: 1, paddingTop: 1, borderTopWidth: 1, borderColor: COLORS.track },
   delete: { position: 'absolute', top: SPACE.s },
   onLeft: { left: SPACE.s },
   onRight: { right: SPACE.s },

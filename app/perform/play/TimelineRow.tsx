@@ -6,18 +6,20 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { ACTION_ICONS } from '@components/ActionDiscs'
+import { Face } from '@components/ui/Face'
 import { Icon, type IconShape } from '@components/ui/Icon'
 import { Text } from '@components/ui/Text'
 import { COLORS, OUTLINE, SPACE, type Tone, TONES } from '@constants/theme'
 import type { WindowPoint } from '@hooks/useViewPoint'
 import type { Block } from '@modules/directing/blocks'
+import type { CastMember } from '@modules/performance/cast'
 
 export const ROW_HEIGHT = 30
 export const HEAD_WIDTH = 34
-export const NARROWEST_BLOCK = 8
+const NARROWEST_BLOCK = 8
 
 /** The widths from which a block has room for its icon, and for its name too. */
-const ROOM = { icon: 17, name: 66, number: 34 }
+const ROOM = { icon: 17, name: 66, number: 34, face: 44 }
 
 interface Look {
   tone: Tone
@@ -45,6 +47,9 @@ interface TimelineRowProps {
   id: string
   head: ReactNode
   blocks: Block[]
+  /** The row that was tapped or selected last. */
+  isCurrent: boolean
+  cast: CastMember[]
   chosen: Block | undefined
   pixelsPerMs: number
   onTap(touch: WindowPoint): void
@@ -54,6 +59,8 @@ export function TimelineRow({
   id,
   head,
   blocks,
+  isCurrent,
+  cast,
   chosen,
   pixelsPerMs,
   onTap,
@@ -66,7 +73,7 @@ export function TimelineRow({
     >
       <View testID="timeline-row" collapsable={false} style={styles.row}>
         <View style={styles.head}>{head}</View>
-        <View style={styles.track}>
+        <View style={[styles.track, isCurrent && styles.current]}>
           {blocks.map((block, index) => {
             const { tone, icon, name } = lookOf(block, t)
             const width = Math.max(NARROWEST_BLOCK, (block.endMs - block.startMs) * pixelsPerMs - 1)
@@ -84,6 +91,12 @@ export function TimelineRow({
                 style={[styles.block, place, block === chosen && styles.chosen]}
               >
                 {icon && width >= ROOM.icon && <Icon shape={icon} size={15} color={tone.text} />}
+                {block.row === 'lines' && width >= ROOM.face && (
+                  <Face
+                    modelId={cast.find(({ mark }) => mark.id === block.placementId)?.mark.modelId}
+                    size={22}
+                  />
+                )}
                 {nameFits && (
                   <Text type="tiny" color={tone.text} numberOfLines={1}>
                     {name}
@@ -102,6 +115,7 @@ const styles = StyleSheet.create({
   row: { height: ROW_HEIGHT, flexDirection: 'row', paddingVertical: 1 },
   head: { width: HEAD_WIDTH, justifyContent: 'center' },
   track: { flex: 1, overflow: 'hidden', borderRadius: SPACE.s, backgroundColor: COLORS.ink },
+  current: { backgroundColor: COLORS.raised },
   block: {
     position: 'absolute',
     top: 0,

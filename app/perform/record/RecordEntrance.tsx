@@ -3,15 +3,18 @@ import Layers from 'lucide-react-native/icons/layers'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Backdrop } from '@components/ui/Backdrop'
 import { Button } from '@components/ui/Button'
 import { IconTile } from '@components/ui/IconTile'
 import { Screen } from '@components/ui/Screen'
 import { Dialog } from '@components/ui/Sheet'
 import { Text } from '@components/ui/Text'
+import { WORLDS } from '@config/catalog/worlds'
 import { useAppDispatch } from '@hooks/useStore'
 import { EMPTY_PERFORMANCE, hasEvents } from '@modules/performance/performance'
 import { hasRoomToRecord } from '@state/workflows/movies'
 import { NoRoomDialog } from '../NoRoomDialog'
+import { Waiting } from '../Waiting'
 import { RecordSet, type RecordSetProps } from './RecordSet'
 
 /** What comes before the countdown: is there room, and with or without the kept moves? */
@@ -25,7 +28,10 @@ export function RecordEntrance({ take: keptTake, onMovie, onLeave }: RecordSetPr
 
   if (hasRoom && take) return <RecordSet take={take} onMovie={onMovie} onLeave={onLeave} />
   return (
-    <Screen>
+    <Screen
+      backdrop={<Backdrop path={WORLDS.get(keptTake.scene.worldId).picturePath} scrim={false} />}
+    >
+      {hasRoom === undefined && <Waiting />}
       {hasRoom === false && <NoRoomDialog onClose={onLeave} />}
       {hasRoom && (
         <Dialog

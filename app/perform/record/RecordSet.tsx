@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@components/ui/Button'
 import { Disc } from '@components/ui/Disc'
-import { Hud, Panel } from '@components/ui/Panel'
+import { Hud } from '@components/ui/Panel'
 import { Pill } from '@components/ui/Pill'
 import { Dialog } from '@components/ui/Sheet'
 import { Text } from '@components/ui/Text'
@@ -18,14 +18,13 @@ import { useIsForeground } from '@hooks/useIsForeground'
 import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch } from '@hooks/useStore'
 import { createMovie } from '@state/workflows/movies'
-import { CameraButtons } from '../live/CameraButtons'
-import { CastFaces, StarActions } from '../live/CastControls'
 import { LivePicture } from '../live/LivePicture'
 import { NextLineButton } from '../live/NextLineButton'
-import { CastBar, SetLayout } from '../live/SetLayout'
+import { CameraColumn, CastBar, ControlStack } from '../live/SetControls'
+import { SetLayout, useIsSmallPhone } from '../live/SetLayout'
 import { useDirected } from '../live/useDirector'
 import { useSet } from '../live/useSet'
-import { RecordHeader, TimeFilmed, TimeLeft } from './RecordClock'
+import { ClockPanel, RecordHeader, TimeFilmed, TimeLeft } from './RecordClock'
 
 const DRAG_TIP_MS = 5000
 
@@ -41,7 +40,8 @@ type Saved = { movieId: string } | { unsaved: Performance } | 'discarded'
 export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const { isLandscape, height } = useLayout()
+  const { isLandscape } = useLayout()
+  const isSmall = useIsSmallPhone()
   const isForeground = useIsForeground()
   const [saved, setSaved] = useState<Saved | null>(null)
 
@@ -76,7 +76,6 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
     else if (isLeaving) onLeave()
   }, [movieId, isLeaving, onMovie, onLeave])
 
-  const isShort = height < 700
   const stopDisc = (
     <Disc
       label={t('perform.stop')}
@@ -84,14 +83,14 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
       filledIcon
       tone="crimson"
       crowned
-      size={isShort ? 84 : 96}
+      size={isSmall || isLandscape ? 84 : 96}
       onPress={stop}
     />
   )
   return (
     <SetLayout
       above={!isLandscape && <RecordHeader director={director} />}
-      left={isLandscape && <CameraButtons set={set} style={styles.cameraColumn} />}
+      left={isLandscape && <CameraColumn set={set} />}
       picture={
         <LivePicture set={set} accent="crimson">
           {phase === 'action' && needsTip && set.star && (
@@ -102,10 +101,7 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
       right={
         isLandscape && (
           <View style={styles.side}>
-            <View style={styles.clocks}>
-              <TimeFilmed director={director} />
-              <TimeLeft director={director} />
-            </View>
+            <ClockPanel director={director} />
             {stopDisc}
             <NextLineButton director={director} shape="tall" />
           </View>
@@ -116,14 +112,7 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
         <CastBar set={set} />
       ) : (
         <>
-          <CameraButtons set={set} style={{ height: isShort ? 56 : 76 }} />
-          <Panel style={styles.cast}>
-            <View style={styles.faces}>
-              <CastFaces set={set} size={isShort ? 48 : 60} />
-            </View>
-            <StarActions set={set} size={isShort ? 60 : 64} />
-          </Panel>
-          <NextLineButton director={director} shape="wide" />
+          <ControlStack set={set} />
           <Hud style={styles.hud}>
             <View style={styles.hudEnd}>
               <TimeFilmed director={director} />
@@ -161,12 +150,8 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  cameraColumn: { width: 100, flexDirection: 'column' },
-  side: { width: 124, alignItems: 'center', justifyContent: 'space-around', gap: SPACE.s },
-  clocks: { alignItems: 'center' },
+  side: { width: 132, alignItems: 'center', justifyContent: 'space-evenly', gap: SPACE.s },
   tip: { position: 'absolute', right: SPACE.s, top: SPACE.s },
-  cast: { padding: 6, paddingBottom: SPACE.m, gap: SPACE.s },
-  faces: { flexDirection: 'row' },
   hud: { marginVertical: SPACE.l },
   hudEnd: { flex: 1, alignItems: 'center' },
 })
