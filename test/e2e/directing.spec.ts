@@ -2,11 +2,11 @@ import { screenPosition } from '@modules/cameras/projection'
 import { createEngine } from '@modules/performance/engine'
 import { DUELLISTS, mark, takeOf } from '@test/fixtures/takes'
 import { button, centreOf, expect, test } from './support/app'
+import { openStoredScene } from './support/editor'
 import { decodeMovie, frameDifference, loudnessBetween, waitForMovie } from './support/movies'
 import { choice } from './support/performing'
 import { storedTakes } from './support/stored'
 import { dragByMouse } from './support/pointers'
-import { storeScenes } from './support/storagePage'
 
 /** Moves the playhead by keyboard, and taps something there. */
 async function performAt(page, second, control) {
@@ -30,9 +30,7 @@ test('a duel is built in three passes, mended in a fourth, and cut again', async
 }) => {
   test.slow()
   const placements = [...DUELLISTS, mark('ship', 'swift', { x: -4, y: 4, z: -2, rotY: -2 })]
-  await storeScenes(page, baseURL, [{ scene: takeOf({ placements }).scene, movies: [] }])
-  await page.goto('/')
-  await page.getByRole('button', { name: /^Duel/ }).click()
+  await openStoredScene(page, baseURL, takeOf({ placements }).scene)
   await button(page, 'Play').click()
   await expect(button(page, 'Beam out')).toBeEnabled()
   for (const [who, second, action] of [

@@ -1,5 +1,7 @@
+import { filmCue, mark, takeOf } from '@test/fixtures/takes'
 import { button, centreOf, expect, openNewScene, test } from './support/app'
-import { figure, openTab, placeModels } from './support/editor'
+import { figure, openStoredScene, openTab, placeModels } from './support/editor'
+import { choice } from './support/performing'
 import { dragByFingers, dragByMouse } from './support/pointers'
 
 test.use({ viewport: { width: 360, height: 640 }, hasTouch: true })
@@ -100,3 +102,29 @@ for (const [pointer, drag] of Object.entries(DRAGS)) {
     await expect.poll(gap).toBeGreaterThan(fromBehind * 0.85)
   })
 }
+
+test.describe('in a window that is drawn half as large again', () => {
+  test.use({ viewport: { width: 1266, height: 640 } })
+
+  test('lines are put in order by mouse, finger and keyboard', async ({ page, baseURL }) => {
+    const cues = [1, 2, 3, 4].map((line, order) => filmCue(order, 'hero', `tavi-${line}`))
+    await openStoredScene(page, baseURL, takeOf({ placements: [mark('hero', 'tavi')], cues }).scene)
+    await openTab(page, 'Dialogue')
+    await choice(page, 'In scene 4/30').click()
+    const names = await page
+      .getByRole('slider')
+      .evaluateAll((all) => all.map((one) => one.ariaLabel))
+    const [first, second, third] = names.map((name) => page.getByRole('slider', { name }))
+
+    for (const [drag, line, target] of [
+      [DRAGS.mouse, first, third],
+      [DRAGS.touch, second, first],
+    ]) {
+      const to = await restingPlace(target)
+      await drag(page, await restingPlace(line), to)
+      await expect(line).toHaveAttribute('aria-valuetext', '3 of 4')
+    }
+    await second.press('ArrowDown')
+    await expect(second).toHaveAttribute('aria-valuetext', '4 of 4')
+  })
+})

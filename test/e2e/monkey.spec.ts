@@ -1,6 +1,6 @@
 import { seededRandom } from '@modules/math/noise'
 import { DUELLISTS, takeOf } from '@test/fixtures/takes'
-import { button, expect, passGate, test } from './support/app'
+import { button, controlsOn, expect, passGate, test } from './support/app'
 import { untilSecond } from './support/performing'
 import { dragByMouse } from './support/pointers'
 import { openStoragePage, storeScenes } from './support/storagePage'
@@ -41,15 +41,12 @@ test('random taps and drags on every screen end with no error and no orphan file
   test.slow()
   const random = seededRandom(Number(process.env.MONKEY_SEED ?? 1))
   const anywhere = () => ({ x: random() * 390, y: random() * 844 })
-  const controls = ['button', 'radio', 'switch', 'tab']
-    .map((role) => page.getByRole(role))
-    .reduce((all, more) => all.or(more))
 
   for (const [index, taps] of STARTS.entries()) {
     await startAt(page, baseURL, String(index), taps)
     for (let step = 0; step < STEPS_FROM_EACH_START; step++) {
       if (await page.getByText(/\d+ × \d/).count()) await passGate(page)
-      const boxes = await controls.evaluateAll((all) =>
+      const boxes = await controlsOn(page).evaluateAll((all) =>
         all.map((each) => each.getBoundingClientRect().toJSON())
       )
       const box = boxes[Math.floor(random() * boxes.length)]

@@ -6,9 +6,10 @@ import { depthAt, whiteNoise } from '@test/fixtures/signals'
 import { mark, takeOf } from '@test/fixtures/takes'
 import { chromiumOptions } from '@tools/chromium'
 import { button, expect, test } from './support/app'
+import { openStoredScene, openTab } from './support/editor'
 import { loudestSecond, tapLoudspeakers } from './support/listening'
 import { decodeMovie, SOUND_RATE } from './support/movies'
-import { storeScenes } from './support/storagePage'
+import { choice } from './support/performing'
 
 // Noise holds every pitch, so whatever comes out shows the filter's shape.
 const MICROPHONE_WAV = path.resolve('out/microphone.wav')
@@ -16,8 +17,6 @@ const MICROPHONE_WAV = path.resolve('out/microphone.wav')
 test.use({
   viewport: { width: 360, height: 640 },
   permissions: ['microphone'],
-  // React's development build says this of the ring, whose attribute react-native-svg misspells.
-  expectedProblem: /Invalid DOM property.*transform-origin/,
   launchOptions: chromiumOptions([
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${MICROPHONE_WAV}`,
@@ -29,17 +28,14 @@ test.beforeAll(() => {
   writeFileSync(MICROPHONE_WAV, encodeWav({ samples: whiteNoise(5, 48_000), sampleRate: 48_000 }))
 })
 
-const choice = (page, name) => page.getByRole('radio', { name, exact: true })
-
 async function openRecorder(page, origin) {
   const { scene } = takeOf({
     placements: [mark('hero', 'tavi', { x: -4 }), mark('villain', 'morva', { x: 4 })],
   })
-  await storeScenes(page, origin, [{ scene, movies: [] }])
-  await page.goto('/')
-  await button(page, scene.title).click()
-  await page.getByRole('tab', { name: 'Dialogue' }).click()
+  await openStoredScene(page, origin, scene)
+  await openTab(page, 'Dialogue')
   await choice(page, 'Morva').click()
+  await expect(choice(page, 'Morva')).toBeChecked()
   await button(page, 'Record a line').click()
 }
 
@@ -86,7 +82,8 @@ test('acceptance 4: a pilot line sounds filtered in Play, and from its speaker i
   await button(page, 'Stop').click()
   const { left, right } = await decodeMovie(page)
   expectRadioBand({ samples: right, sampleRate: SOUND_RATE })
-  expect(rootMeanSquare(right)).toBeGreaterThan(rootMeanSquare(left) * 1.1)
+  // Morva stands at the far right, where the left side keeps 40% of her voice.
+  expect(rootMeanSquare(left) / rootMeanSquare(right)).toBeCloseTo(0.4, 1)
 })
 
 test('acceptance 5: a quick tap says Too short and saves no clip', async ({ page, baseURL }) => {

@@ -1,6 +1,13 @@
 import { button, expect } from './app'
+import { storeScenes } from './storagePage'
 
 export const figure = (page, name) => button(page, `${name} on the stage`)
+
+export async function openStoredScene(page, origin, scene) {
+  await storeScenes(page, origin, [{ scene, movies: [] }])
+  await page.goto('/')
+  await button(page, scene.title).click()
+}
 
 export async function openTab(page, name) {
   await page.getByRole('tab', { name, exact: true }).click()
