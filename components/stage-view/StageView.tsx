@@ -1,4 +1,4 @@
-import './defineEmitWarning'
+import './defineWhatThreeNeeds'
 import { useIsFocused } from '@react-navigation/native'
 import {
   type ReactElement,

@@ -1,15 +1,19 @@
 // Tests run without what Hermes lacks, so that using it fails here and not on a phone.
-for (const name of [
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-  'ListFormat',
-  'DisplayNames',
-]) {
-  delete Intl[name]
+const LACKING = [
+  [globalThis, 'Atomics FinalizationRegistry SharedArrayBuffer WebAssembly'],
+  [globalThis, 'BroadcastChannel CompressionStream DecompressionStream MessageChannel crypto'],
+  [
+    Intl,
+    'DisplayNames ListFormat Locale PluralRules RelativeTimeFormat Segmenter supportedValuesOf',
+  ],
+  [Object, 'groupBy'],
+  [Map, 'groupBy'],
+  [Array, 'fromAsync'],
+  [Array.prototype, 'toSorted'],
+  [ArrayBuffer.prototype, 'resize transfer'],
+  [Object.getPrototypeOf(Float32Array.prototype), 'toReversed toSorted with'],
+]
+
+for (const [owner, names] of LACKING) {
+  for (const name of names.split(' ')) delete owner[name]
 }
-delete Array.prototype.toSorted
-delete Object.groupBy
-delete Map.groupBy
-delete globalThis.WebAssembly
-delete globalThis.crypto
