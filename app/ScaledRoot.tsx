@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { COLORS } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
@@ -10,12 +9,11 @@ interface ScaledRootProps {
 
 /** Keeps the app above the keyboard, and draws the phone layout larger on large screens. */
 export function ScaledRoot({ children }: ScaledRootProps): ReactElement {
-  const { i18n } = useTranslation()
   const { scale } = useLayout()
   const share = `${100 / scale}%` as const
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.window}>
-      <View role="main" lang={i18n.language} style={styles.room}>
+      <View role="main" style={styles.room}>
         <View style={[styles.scaled, { width: share, height: share, transform: [{ scale }] }]}>
           {children}
         </View>

@@ -11,6 +11,7 @@ import { SoundProvider } from '@context/SoundContext'
 import type { Services } from '@services/services'
 import { type AppStore, createStore } from '@state/store'
 import { deviceLocale } from '@state/workflows/launch'
+import { BrowserPage } from './browser/BrowserPage'
 import { Navigator } from './navigation/Navigator'
 import { Notices } from './Notices'
 import { ScaledRoot } from './ScaledRoot'
@@ -48,6 +49,7 @@ export function createApp(
                 <SafeAreaProvider>
                   <StatusBar hidden style="light" />
                   <NavigationBar hidden />
+                  <BrowserPage />
                   <ScaledRoot>
                     <Content />
                   </ScaledRoot>

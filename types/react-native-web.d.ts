@@ -6,7 +6,6 @@ type KeyHandler = (event: { nativeEvent: { key: string } }) => void
 declare module 'react-native' {
   interface ViewProps {
     inert?: boolean
-    lang?: string
     onKeyDown?: KeyHandler
     onKeyUp?: KeyHandler
   }
