@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native'
 import { Bubble } from '@components/ui/Bubble'
 import { SafeArea } from '@components/ui/SafeArea'
 import { DIALOG_WIDTH } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
 import { selectNotice } from '@state/selectors'
 import { noticeDismissed } from '@state/slices/noticeSlice'
@@ -15,6 +16,7 @@ const READING_MS = { base: 2500, perLetter: 60 }
 export function Notices(): ReactElement | null {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
+  const { isLandscape } = useLayout()
   const notice = useAppSelector(selectNotice)
   const message = notice && t(notice.key, notice.values)
 
@@ -31,7 +33,11 @@ export function Notices(): ReactElement | null {
   if (!message) return null
   return (
     <SafeArea style={styles.area}>
-      <Bubble message={message} icon={Info} style={styles.bubble} />
+      <Bubble
+        message={message}
+        icon={Info}
+        style={[styles.bubble, { marginTop: isLandscape ? 60 : 100 }]}
+      />
     </SafeArea>
   )
 }
@@ -45,5 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  bubble: { flexShrink: 1, maxWidth: DIALOG_WIDTH, marginTop: 100 },
+  bubble: { flexShrink: 1, maxWidth: DIALOG_WIDTH },
 })

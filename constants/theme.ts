@@ -94,6 +94,8 @@ export const OUTLINE = 2
 export const TARGET = 48
 export const DISABLED_OPACITY = 0.45
 export const DIALOG_WIDTH = 560
+/** A landscape window this tall is a tablet's or a computer's, and has room to spare. */
+export const ROOMY_HEIGHT = 520
 
 /** A `boxShadow` in an accent colour, given as six-digit hex. */
 export function glow(color: string): string {

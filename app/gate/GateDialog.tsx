@@ -3,13 +3,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { Columns } from '@components/ui/Columns'
 import { IconTile } from '@components/ui/IconTile'
 import { Meter } from '@components/ui/Meter'
 import { Dialog } from '@components/ui/Sheet'
 import { Text } from '@components/ui/Text'
 import { COLORS, OUTLINE, RADIUS, SPACE } from '@constants/theme'
 import { useHaptics } from '@hooks/useHaptics'
-import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
 import { GATE_TRIES, lockLeftMs, newQuestion } from '@modules/gate/gate'
 import { formatClock } from '@modules/text/clock'
@@ -53,7 +53,6 @@ export function GateDialog({ onPass, onClose }: GateDialogProps): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const vibrate = useHaptics()
-  const { isLandscape } = useLayout()
   const { gateLockUntil, gateWrongAnswers } = useAppSelector(selectSettings)
   const [question, setQuestion] = useState(() => newQuestion(Math.random))
   const [answer, setAnswer] = useState('')
@@ -80,8 +79,8 @@ export function GateDialog({ onPass, onClose }: GateDialogProps): ReactElement {
       {gateLockUntil ? (
         <Countdown />
       ) : (
-        <View style={[styles.parts, isLandscape && styles.columns]}>
-          <View style={[styles.centered, isLandscape && styles.column]}>
+        <Columns>
+          <View style={styles.centered}>
             <Text type="note" color={gateWrongAnswers > 0 ? 'danger' : 'soft'} centered>
               {t(gateWrongAnswers > 0 ? 'gate.wrong' : 'gate.hint')}
             </Text>
@@ -95,6 +94,7 @@ export function GateDialog({ onPass, onClose }: GateDialogProps): ReactElement {
               style={styles.answer}
             >
               <Text type="display">{answer}</Text>
+              <View style={styles.caret} />
             </View>
             <View style={styles.tries}>
               <Meter
@@ -109,23 +109,19 @@ export function GateDialog({ onPass, onClose }: GateDialogProps): ReactElement {
               </Text>
             </View>
           </View>
-          <View style={isLandscape && styles.column}>
-            <Keypad onKey={handleKey} />
-          </View>
-        </View>
+          <Keypad onKey={handleKey} />
+        </Columns>
       )}
     </Dialog>
   )
 }
 
 const styles = StyleSheet.create({
-  parts: { gap: SPACE.m },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
-  centered: { alignItems: 'center', justifyContent: 'center', gap: SPACE.s },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.s },
   answer: {
     alignSelf: 'stretch',
     height: 58,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.field,
@@ -133,6 +129,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.sky,
     backgroundColor: COLORS.ink,
   },
+  caret: { width: 2, height: 28, marginLeft: SPACE.xs, backgroundColor: COLORS.sky },
   tries: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   meter: { width: 60, height: 8 },
 })

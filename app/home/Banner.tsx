@@ -7,6 +7,8 @@ import { useLayout } from '@hooks/useLayout'
 import { Wordmark } from './Wordmark'
 
 const { dusk } = COLORS
+/** The movies and the HUD. The banner takes a share of what they leave. */
+const BELOW = 260
 
 /** The top of Home in portrait. It fades out under whatever follows it. */
 export function Banner(): ReactElement {
@@ -15,11 +17,11 @@ export function Banner(): ReactElement {
   return (
     <Picture
       path="pictures/home-banner.jpg"
-      style={[styles.banner, { height: top + height * 0.28 }]}
+      style={[styles.banner, { height: top + (height - BELOW) * 0.42 }]}
     >
       <LinearGradient
         colors={[`${dusk}F2`, `${dusk}00`, `${dusk}00`, dusk]}
-        locations={[0.05, 0.45, 0.68, 0.97]}
+        locations={[0.05, 0.45, 0.6, 0.9]}
         style={StyleSheet.absoluteFill}
       />
       <Wordmark size={36} style={[styles.wordmark, { marginTop: top }]} />

@@ -6,6 +6,7 @@ import { COLORS } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
 
 const { dusk, night } = COLORS
+const PORTRAIT_ASPECT = 960 / 2000
 const LANDSCAPE_ASPECT = 2000 / 1040
 /** How far across the landscape picture the middle of the cast is. */
 const CAST_AT = 0.245
@@ -15,13 +16,17 @@ export function HomeArt(): ReactElement {
   const { width, height, isLandscape } = useLayout()
   if (!isLandscape) {
     return (
-      <Picture path="pictures/home-portrait.jpg" style={StyleSheet.absoluteFill}>
+      <>
+        <Picture
+          path="pictures/home-portrait.jpg"
+          style={[styles.upright, { height: Math.max(height, width / PORTRAIT_ASPECT) }]}
+        />
         <LinearGradient
           colors={[`${dusk}F2`, `${dusk}00`, `${night}00`, night]}
           locations={[0, 0.33, 0.66, 0.9]}
           style={StyleSheet.absoluteFill}
         />
-      </Picture>
+      </>
     )
   }
   const artWidth = Math.max(height * LANDSCAPE_ASPECT, width * 0.8)
@@ -45,4 +50,8 @@ export function HomeArt(): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ art: { position: 'absolute', top: 0, bottom: 0 } })
+const styles = StyleSheet.create({
+  // A short window loses sky, not the feet of the cast.
+  upright: { position: 'absolute', bottom: 0, width: '100%' },
+  art: { position: 'absolute', top: 0, bottom: 0 },
+})

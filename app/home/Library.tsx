@@ -37,12 +37,7 @@ export function Library(destinations: Destinations): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View
-        style={[
-          styles.lists,
-          { marginLeft: artWidth, marginRight: insets.right, marginBottom: hasMovies ? floor : 0 },
-        ]}
-      >
+      <View style={[styles.lists, { marginLeft: artWidth, paddingRight: insets.right }]}>
         <SceneGrid
           width={width - artWidth - insets.right}
           banner={
@@ -50,7 +45,12 @@ export function Library(destinations: Destinations): ReactElement {
           }
           bottomRoom={(hasMovies ? 0 : floor) + SPACE.s}
         />
-        {hasMovies && <MovieShelf movies={movies} />}
+        {hasMovies && (
+          <MovieShelf
+            movies={movies}
+            style={{ paddingBottom: floor, paddingRight: insets.right, marginRight: -insets.right }}
+          />
+        )}
       </View>
       <SafeArea
         style={[styles.controls, isLandscape && { width: artWidth, paddingRight: SPACE.m }]}

@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list'
 import Film from 'lucide-react-native/icons/film'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import type { Movie } from '@config/types/movie'
-import { SPACE } from '@constants/theme'
+import { COLORS, SPACE } from '@constants/theme'
 import { useScaledList } from '@hooks/useScaledList'
 import { MovieCard } from './MovieCard'
 import { SectionHeading } from './SectionHeading'
@@ -14,13 +14,14 @@ const TITLE_ROOM = 34
 
 interface MovieShelfProps {
   movies: Movie[]
+  style: StyleProp<ViewStyle>
 }
 
-export function MovieShelf({ movies }: MovieShelfProps): ReactElement {
+export function MovieShelf({ movies, style }: MovieShelfProps): ReactElement {
   const { t } = useTranslation()
   const { drawDistance, onScroll } = useScaledList()
   return (
-    <View style={styles.shelf}>
+    <View style={[styles.shelf, style]}>
       <SectionHeading
         icon={Film}
         title={t('home.movies')}
@@ -44,7 +45,8 @@ export function MovieShelf({ movies }: MovieShelfProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  shelf: { paddingTop: SPACE.xs },
+  // Its shadow fades out the grid that scrolls away beneath it.
+  shelf: { backgroundColor: COLORS.night, boxShadow: `0 0 16px 12px ${COLORS.night}` },
   row: { height: POSTER_HEIGHT + TITLE_ROOM },
   posters: { paddingHorizontal: SPACE.s },
 })

@@ -1,4 +1,3 @@
-import Globe from 'lucide-react-native/icons/globe'
 import Play from 'lucide-react-native/icons/play'
 import Square from 'lucide-react-native/icons/square'
 import type { ReactElement } from 'react'
@@ -8,17 +7,40 @@ import { TrackIcon } from '@components/TrackIcon'
 import { Card } from '@components/ui/Card'
 import { FittedText } from '@components/ui/FittedText'
 import { Icon } from '@components/ui/Icon'
+import { inRows } from '@components/ui/inRows'
 import { Picture } from '@components/ui/Picture'
-import { Pill } from '@components/ui/Pill'
 import { Text } from '@components/ui/Text'
 import { MODELS } from '@config/catalog/models'
 import { TRACKS } from '@config/catalog/tracks'
-import { WORLDS } from '@config/catalog/worlds'
 import type { Model, Pack } from '@config/types/content'
-import { COLORS, OUTLINE, RADIUS, SPACE } from '@constants/theme'
+import { SPACE } from '@constants/theme'
 import { useTrackPreview } from '@hooks/useTrackPreview'
+import { PackWorlds, TILE } from './PackWorlds'
 
-const isCharacter = ({ kind }: Model): boolean => kind === 'character'
+const COLUMNS = 4
+
+/** A grid, if that leaves no hole. Otherwise the cast has one row, and the props another. */
+function rowsOf(models: Model[]): Model[][] {
+  if (models.length % COLUMNS === 0) return inRows(models, COLUMNS)
+  const cast = models.filter(({ kind }) => kind === 'character')
+  return [cast, models.filter((model) => !cast.includes(model))]
+}
+
+function ModelTile({ model }: { model: Model }): ReactElement {
+  const { t } = useTranslation()
+  const name = t(model.nameKey)
+  const Name = /[ -]/.test(name) ? Text : FittedText
+  return (
+    <View style={TILE}>
+      <Picture path={model.picturePath} style={styles.portrait} />
+      <View style={styles.name}>
+        <Name type="tiny" centered>
+          {name}
+        </Name>
+      </View>
+    </View>
+  )
+}
 
 interface PackContentsProps {
   pack: Pack
@@ -27,28 +49,16 @@ interface PackContentsProps {
 export function PackContents({ pack }: PackContentsProps): ReactElement {
   const { t } = useTranslation()
   const preview = useTrackPreview()
-  const models = pack.modelIds.map(MODELS.get)
-  const modelTile = (model: Model): ReactElement => (
-    <View key={model.id} style={[styles.tile, isCharacter(model) ? styles.character : styles.prop]}>
-      <Picture path={model.picturePath} style={styles.portrait} />
-      <View style={styles.name}>
-        <FittedText type="tiny">{t(model.nameKey)}</FittedText>
-      </View>
-    </View>
-  )
   return (
     <>
-      <View style={styles.row}>
-        {pack.worldIds.map(WORLDS.get).map((world) => (
-          <Picture key={world.id} path={world.picturePath} style={[styles.tile, styles.world]}>
-            <Pill label={t(world.nameKey)} icon={Globe} small style={styles.worldName} />
-          </Picture>
-        ))}
-      </View>
-      <View style={styles.row}>{models.filter(isCharacter).map(modelTile)}</View>
-      <View style={[styles.row, styles.wrapping]}>
-        {models.filter((model) => !isCharacter(model)).map(modelTile)}
-      </View>
+      <PackWorlds pack={pack} named style={styles.worlds} />
+      {rowsOf(pack.modelIds.map(MODELS.get)).map((models) => (
+        <View key={models[0].id} style={[styles.row, styles.models]}>
+          {models.map((model) => (
+            <ModelTile key={model.id} model={model} />
+          ))}
+        </View>
+      ))}
       <View style={styles.row}>
         {pack.trackIds.map(TRACKS.get).map(({ id, titleKey }) => (
           <Card
@@ -77,19 +87,9 @@ export function PackContents({ pack }: PackContentsProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.s },
-  wrapping: { flexWrap: 'wrap' },
-  tile: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.button,
-    borderWidth: OUTLINE,
-    borderColor: COLORS.quiet,
-    backgroundColor: COLORS.raised,
-  },
-  world: { flex: 1, height: 92, justifyContent: 'flex-end', alignItems: 'flex-start' },
-  worldName: { maxWidth: '94%', margin: SPACE.xs },
-  character: { flex: 1 },
-  prop: { flexGrow: 1, flexBasis: '21%', maxWidth: '23.4%' },
-  portrait: { height: 64 },
+  worlds: { flexGrow: 3, minHeight: 92 },
+  models: { flexGrow: 1 },
+  portrait: { flexGrow: 1, minHeight: 64 },
   name: { padding: 3 },
   track: { flex: 1 },
   trackIcons: {

@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACE.xl },
   grow: { flex: 1 },
   main: { gap: SPACE.m },
-  contents: { flex: 1.15 },
-  stack: { gap: SPACE.s, padding: 2 },
+  contents: { flex: 1.15, marginHorizontal: -SPACE.s, marginVertical: -SPACE.xs },
+  stack: { flexGrow: 1, gap: SPACE.s, padding: SPACE.s },
 })

@@ -4,22 +4,25 @@ import Music from 'lucide-react-native/icons/music'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Card } from '@components/ui/Card'
 import { Icon } from '@components/ui/Icon'
 import { Picture } from '@components/ui/Picture'
 import { Screen } from '@components/ui/Screen'
+import { ScreenScroll } from '@components/ui/ScreenScroll'
 import { Text } from '@components/ui/Text'
 import { MODELS } from '@config/catalog/models'
 import { PACKS } from '@config/catalog/packs'
 import type { Pack } from '@config/types/content'
-import { COLORS, RADIUS, SPACE } from '@constants/theme'
+import { COLORS, RADIUS, ROOMY_HEIGHT, SPACE } from '@constants/theme'
+import { useServices } from '@context/ServicesContext'
 import { useLayout } from '@hooks/useLayout'
 import { useAppSelector } from '@hooks/useStore'
 import { selectPackState } from '@state/selectors'
 import type { ScreenProps } from '../navigation/routes'
+import { NoStore } from './NoStore'
 import { PackBadges } from './PackBadges'
-import { NoStore } from './StoreActions'
+import { PackWorlds } from './PackWorlds'
 
 interface PackCardProps {
   pack: Pack
@@ -28,6 +31,7 @@ interface PackCardProps {
 
 function PackCard({ pack, onPress }: PackCardProps): ReactElement {
   const { t } = useTranslation()
+  const { isLandscape, height } = useLayout()
   const state = useAppSelector((root) => selectPackState(root, pack.id))
   const characters = pack.modelIds.filter((id) => MODELS.get(id).kind === 'character')
   const contents = [
@@ -62,6 +66,7 @@ function PackCard({ pack, onPress }: PackCardProps): ReactElement {
         </View>
         <Icon shape={ChevronRight} size={24} />
       </View>
+      {isLandscape && height >= ROOMY_HEIGHT && <PackWorlds pack={pack} style={styles.worlds} />}
     </Card>
   )
 }
@@ -69,10 +74,14 @@ function PackCard({ pack, onPress }: PackCardProps): ReactElement {
 export function PacksScreen({ navigation }: ScreenProps<'Packs'>): ReactElement {
   const { t } = useTranslation()
   const { isLandscape } = useLayout()
+  const { billing } = useServices()
   return (
-    <Screen title={t('packs.title')}>
-      <ScrollView contentContainerStyle={styles.list}>
-        <NoStore />
+    <Screen
+      title={t('packs.title')}
+      action={!billing && isLandscape && <NoStore style={styles.noStore} />}
+    >
+      <ScreenScroll>
+        {!billing && !isLandscape && <NoStore />}
         <View style={[styles.list, isLandscape && styles.sideBySide]}>
           {PACKS.all.map((pack) => (
             <PackCard
@@ -82,7 +91,7 @@ export function PacksScreen({ navigation }: ScreenProps<'Packs'>): ReactElement 
             />
           ))}
         </View>
-      </ScrollView>
+      </ScreenScroll>
     </Screen>
   )
 }
@@ -90,14 +99,15 @@ export function PacksScreen({ navigation }: ScreenProps<'Packs'>): ReactElement 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: SPACE.m },
   sideBySide: { flexDirection: 'row' },
-  card: { flex: 1, minHeight: 210, maxHeight: 320 },
+  card: { flex: 1, minHeight: 210, backgroundColor: COLORS.sheet },
+  noStore: { flex: 4 },
+  worlds: { height: 96, margin: SPACE.m, marginTop: 0 },
   picture: { flex: 1, padding: SPACE.s },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',
     padding: SPACE.m,
     paddingRight: SPACE.xs,
-    backgroundColor: COLORS.sheet,
   },
   words: { flex: 1, gap: SPACE.xs },
   contents: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },

@@ -1,35 +1,18 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
-import Store from 'lucide-react-native/icons/store'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { Button } from '@components/ui/Button'
 import { Panel } from '@components/ui/Panel'
-import { Text } from '@components/ui/Text'
 import { Tip } from '@components/ui/Tip'
 import type { Pack, PackState } from '@config/types/content'
-import { SPACE } from '@constants/theme'
 import { useGate } from '@context/GateContext'
 import { useServices } from '@context/ServicesContext'
 import { useSound } from '@context/SoundContext'
 import { useAppDispatch } from '@hooks/useStore'
 import { buyPack, restorePurchases } from '@state/workflows/purchases'
-
-/** Nothing, where there is a store. */
-export function NoStore(): ReactElement | null {
-  const { t } = useTranslation()
-  if (useServices().billing) return null
-  return (
-    <Panel accent="brass" style={styles.noStore}>
-      <Text type="heading" color="brass">
-        {t('packs.noStore')}
-      </Text>
-      <Tip icon={Store} color="soft" message={t('packs.noStoreHint')} />
-    </Panel>
-  )
-}
+import { NoStore } from './NoStore'
 
 interface StoreActionsProps {
   pack: Pack
@@ -92,5 +75,3 @@ export function StoreActions({ pack, state }: StoreActionsProps): ReactElement {
     </>
   )
 }
-
-const styles = StyleSheet.create({ noStore: { gap: SPACE.xs } })

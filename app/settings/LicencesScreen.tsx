@@ -10,7 +10,9 @@ import { Screen } from '@components/ui/Screen'
 import { Dialog } from '@components/ui/Sheet'
 import { Text } from '@components/ui/Text'
 import { CREDITED_WORKS, type LicenceNotice } from '@config/creditedWorks'
-import { SPACE } from '@constants/theme'
+import { RADIUS, SPACE } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
+import { useScaledList } from '@hooks/useScaledList'
 
 const PACKAGES: LicenceNotice[] = require('@assets/licences.json')
 const NOTICES = [...CREDITED_WORKS, ...PACKAGES]
@@ -18,11 +20,16 @@ const NOTICES = [...CREDITED_WORKS, ...PACKAGES]
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation()
   const [opened, setOpened] = useState<LicenceNotice | null>(null)
+  const columns = useLayout().isLandscape ? 2 : 1
+  const scaledList = useScaledList(columns)
   return (
     <Screen title={t('settings.licences')}>
       <FlashList
         data={NOTICES}
         keyExtractor={({ name }) => name}
+        numColumns={columns}
+        {...scaledList}
+        style={styles.list}
         ListHeaderComponent={
           <Text type="prose" style={styles.spaced}>
             {t('licences.intro')}
@@ -56,6 +63,7 @@ export function LicencesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  spaced: { marginBottom: SPACE.s },
+  list: { margin: -SPACE.xs, marginBottom: -SPACE.m },
+  spaced: { margin: SPACE.xs, borderRadius: RADIUS.button },
   words: { flex: 1, paddingLeft: SPACE.xs },
 })

@@ -4,9 +4,10 @@ import Smartphone from 'lucide-react-native/icons/smartphone'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Panel } from '@components/ui/Panel'
 import { Screen } from '@components/ui/Screen'
+import { ScreenScroll } from '@components/ui/ScreenScroll'
 import { Text } from '@components/ui/Text'
 import { SPACE } from '@constants/theme'
 import { SettingRow } from './SettingRow'
@@ -22,7 +23,7 @@ export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('settings.privacy')}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.topics}>
+      <ScreenScroll tabIndex={0} contentContainerStyle={styles.topics}>
         {TOPICS.map(({ id, icon, tone }) => (
           <Panel key={id} style={styles.topic}>
             <SettingRow label={t(`privacy.${id}.title`)} icon={icon} tone={tone} />
@@ -31,12 +32,12 @@ export function PrivacyScreen(): ReactElement {
             </Text>
           </Panel>
         ))}
-      </ScrollView>
+      </ScreenScroll>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  topics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
+  topics: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
   topic: { flexGrow: 1, flexBasis: 300, gap: SPACE.s },
 })

@@ -3,10 +3,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '@components/ui/Button'
+import { Columns } from '@components/ui/Columns'
 import { Confirm } from '@components/ui/Confirm'
-import { Screen } from '@components/ui/Screen'
+import { Screen, ScreenHeader } from '@components/ui/Screen'
+import { ScreenScroll } from '@components/ui/ScreenScroll'
 import { SPACE } from '@constants/theme'
 import { useGate } from '@context/GateContext'
 import { useLayout } from '@hooks/useLayout'
@@ -30,39 +32,45 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     setDeletion(null)
   }
 
+  const links = (
+    <View style={styles.row}>
+      <Button
+        label={t('settings.privacy')}
+        icon={ShieldCheck}
+        onPress={() => navigation.navigate('Privacy')}
+        style={styles.link}
+      />
+      <Button
+        label={t('settings.licences')}
+        icon={ScrollText}
+        onPress={() => navigation.navigate('Licences')}
+        style={styles.link}
+      />
+    </View>
+  )
+  const header = <ScreenHeader title={t('settings.title')} />
   return (
-    <Screen title={t('settings.title')}>
-      <ScrollView contentContainerStyle={[styles.page, isLandscape && styles.row]}>
-        <View style={[styles.stack, isLandscape && styles.half]}>
-          <LanguagePanel />
-          {!isLandscape && <SoundPanel />}
-          <View style={styles.row}>
-            <Button
-              label={t('settings.privacy')}
-              icon={ShieldCheck}
-              onPress={() => navigation.navigate('Privacy')}
-              style={styles.link}
-            />
-            <Button
-              label={t('settings.licences')}
-              icon={ScrollText}
-              onPress={() => navigation.navigate('Licences')}
-              style={styles.link}
-            />
+    <Screen>
+      {!isLandscape && header}
+      <ScreenScroll>
+        <Columns style={isLandscape && styles.filling}>
+          <View style={[styles.stack, styles.filling]}>
+            {isLandscape && header}
+            <LanguagePanel />
+            {isLandscape && links}
           </View>
-          <Button
-            label={t('settings.deleteAll')}
-            icon={Trash2}
-            tone="danger"
-            onPress={() => askGrownUp(() => setDeletion('asking'))}
-          />
-        </View>
-        {isLandscape && (
-          <View style={styles.half}>
+          <View style={[styles.stack, styles.filling]}>
             <SoundPanel />
+            {!isLandscape && links}
+            <Button
+              label={t('settings.deleteAll')}
+              icon={Trash2}
+              tone="danger"
+              onPress={() => askGrownUp(() => setDeletion('asking'))}
+            />
           </View>
-        )}
-      </ScrollView>
+        </Columns>
+      </ScreenScroll>
       {deletion && (
         <Confirm
           title={t('settings.deleteTitle')}
@@ -80,9 +88,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  page: { paddingBottom: SPACE.s },
+  filling: { flexGrow: 1 },
   stack: { gap: SPACE.m },
   row: { flexDirection: 'row', gap: SPACE.m },
-  half: { flex: 1 },
   link: { flexGrow: 1, flexShrink: 1 },
 })

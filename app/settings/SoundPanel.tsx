@@ -67,7 +67,7 @@ function AudioCheck(): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.check}>
       <Button
         label={t('settings.checkAudio')}
         icon={Ear}
@@ -80,13 +80,21 @@ function AudioCheck(): ReactElement {
           <Text type="note" style={styles.grow}>
             {t('settings.heard')}
           </Text>
-          <Button label={t('settings.yes')} onPress={() => setAnswer('audible')} />
-          <Button label={t('settings.no')} onPress={() => setAnswer('muted')} />
+          <Button
+            label={t('settings.yes')}
+            onPress={() => setAnswer('audible')}
+            style={styles.answer}
+          />
+          <Button
+            label={t('settings.no')}
+            onPress={() => setAnswer('muted')}
+            style={styles.answer}
+          />
         </View>
       )}
       {finding === 'muted' && <Tip icon={BellOff} message={t('settings.muted')} />}
       {finding === 'audible' && <Tip icon={Volume2} color="mint" message={t('settings.audible')} />}
-    </>
+    </View>
   )
 }
 
@@ -118,7 +126,9 @@ export function SoundPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACE.s },
+  panel: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.xs },
+  check: { gap: SPACE.m },
+  answer: { minWidth: 64 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   grow: { flex: 1 },
 })

@@ -1,6 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy'
 import Link from 'lucide-react-native/icons/link'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Unlink from 'lucide-react-native/icons/unlink'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
@@ -24,17 +23,22 @@ interface LinkSectionProps {
   movie: Movie
   /** Whether the pass of the gate is being spent on the link. */
   onSpent(isSpent: boolean): void
+  onFailure(failure: string | null): void
   onClose(): void
 }
 
-export function LinkSection({ movie, onSpent, onClose }: LinkSectionProps): ReactElement {
+export function LinkSection({
+  movie,
+  onSpent,
+  onFailure,
+  onClose,
+}: LinkSectionProps): ReactElement {
   const { t, i18n } = useTranslation()
   const dispatch = useAppDispatch()
   const { system, sharing } = useServices()
   const [isOnline, setOnline] = useState(true)
   const [upload, setUpload] = useState<AbortController | null>(null)
   const [progress, setProgress] = useState(0)
-  const [failure, setFailure] = useState<string | null>(null)
 
   useEffect(() => system.watchOnline(setOnline), [system])
   useEffect(() => () => upload?.abort(), [upload])
@@ -49,7 +53,7 @@ export function LinkSection({ movie, onSpent, onClose }: LinkSectionProps): Reac
     const started = new AbortController()
     setUpload(started)
     setProgress(0)
-    setFailure(null)
+    onFailure(null)
     onSpent(true)
     const result = await dispatch(
       createLink(movie.id, { signal: started.signal, onProgress: setProgress })
@@ -57,7 +61,7 @@ export function LinkSection({ movie, onSpent, onClose }: LinkSectionProps): Reac
     setUpload(null)
     if ('url' in result) return copy(result.url)
     onSpent(false)
-    if (result.failure !== 'cancelled') setFailure(result.failure)
+    if (result.failure !== 'cancelled') onFailure(result.failure)
   }
 
   async function handleWithdraw(): Promise<void> {
@@ -114,21 +118,25 @@ export function LinkSection({ movie, onSpent, onClose }: LinkSectionProps): Reac
       </View>
     )
   return (
-    <>
-      {failure && <Tip icon={TriangleAlert} color="danger" message={t(`share.${failure}`)} />}
-      <ShareChoice
-        label={t('share.link')}
-        hint={t('share.linkHint')}
-        icon={Link}
-        tone="fire"
-        onPress={() => void handleCreate()}
-      />
-    </>
+    <ShareChoice
+      label={t('share.link')}
+      hint={t('share.linkHint')}
+      icon={Link}
+      tone="fire"
+      onPress={() => void handleCreate()}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  box: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS.large, backgroundColor: COLORS.ink },
+  box: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACE.m,
+    padding: SPACE.m,
+    borderRadius: RADIUS.large,
+    backgroundColor: COLORS.ink,
+  },
   choices: { flexDirection: 'row', gap: SPACE.s },
   choice: { flex: 1 },
 })

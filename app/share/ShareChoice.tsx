@@ -6,7 +6,8 @@ import { IconTile } from '@components/ui/IconTile'
 import { Press } from '@components/ui/Press'
 import { Row } from '@components/ui/Row'
 import { Text } from '@components/ui/Text'
-import { SPACE, type ToneName } from '@constants/theme'
+import { RADIUS, SPACE, type ToneName } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
 
 interface ShareChoiceProps {
   label: string
@@ -17,23 +18,28 @@ interface ShareChoiceProps {
 }
 
 export function ShareChoice({ label, hint, icon, tone, onPress }: ShareChoiceProps): ReactElement {
+  const { isLandscape } = useLayout()
   return (
-    <Press label={label} accessibilityHint={hint} onPress={onPress}>
-      <Row style={styles.row}>
-        <IconTile icon={icon} tone={tone} size={56} />
-        <View style={styles.words}>
-          <Text type="heading">{label}</Text>
-          <Text type="note" color="soft">
+    <Press label={label} accessibilityHint={hint} onPress={onPress} style={styles.choice}>
+      <Row style={[styles.row, isLandscape && styles.tile]}>
+        <IconTile icon={icon} tone={tone} size={isLandscape ? 48 : 56} />
+        <View style={!isLandscape && styles.words}>
+          <Text type="heading" centered={isLandscape}>
+            {label}
+          </Text>
+          <Text type="note" color="soft" centered={isLandscape}>
             {hint}
           </Text>
         </View>
-        <Icon shape={ChevronRight} />
+        {!isLandscape && <Icon shape={ChevronRight} />}
       </Row>
     </Press>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACE.m, paddingHorizontal: SPACE.m, paddingVertical: SPACE.m },
+  choice: { flexGrow: 1, borderRadius: RADIUS.button },
+  row: { flexGrow: 1, gap: SPACE.m, paddingHorizontal: SPACE.m, paddingVertical: SPACE.m },
+  tile: { flexDirection: 'column', gap: SPACE.s },
   words: { flex: 1 },
 })

@@ -1,8 +1,10 @@
 import FileVideo from 'lucide-react-native/icons/file-play'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { Columns } from '@components/ui/Columns'
 import { Picture } from '@components/ui/Picture'
 import { Sheet } from '@components/ui/Sheet'
 import { Tip } from '@components/ui/Tip'
@@ -29,6 +31,7 @@ export function ShareSheet({ movie, onClose }: ShareSheetProps): ReactElement {
   const title = useAppSelector((state) => selectScene(state, movie.sceneId)?.title ?? '')
   const poster = useFileUri(movie.posterPath)
   const [isSpent, setSpent] = useState(false)
+  const [failure, setFailure] = useState<string | null>(null)
 
   function handleFile(): void {
     onClose()
@@ -43,16 +46,21 @@ export function ShareSheet({ movie, onClose }: ShareSheetProps): ReactElement {
       leading={<Picture uri={poster.uri} style={styles.poster} />}
       onClose={onClose}
     >
-      {!isSpent && (
-        <ShareChoice
-          label={t('share.file')}
-          hint={t('share.fileHint')}
-          icon={FileVideo}
-          tone="fly"
-          onPress={handleFile}
-        />
-      )}
-      {links && <LinkSection movie={movie} onSpent={setSpent} onClose={onClose} />}
+      {failure && <Tip icon={TriangleAlert} color="danger" message={t(`share.${failure}`)} />}
+      <Columns>
+        {!isSpent && (
+          <ShareChoice
+            label={t('share.file')}
+            hint={t('share.fileHint')}
+            icon={FileVideo}
+            tone="fly"
+            onPress={handleFile}
+          />
+        )}
+        {links && (
+          <LinkSection movie={movie} onSpent={setSpent} onFailure={setFailure} onClose={onClose} />
+        )}
+      </Columns>
       <Tip icon={ShieldCheck} color="soft" message={t('share.whoSees')} />
     </Sheet>
   )

@@ -9,6 +9,7 @@ import { Button } from '@components/ui/Button'
 import { Panel } from '@components/ui/Panel'
 import { Screen, ScreenHeader } from '@components/ui/Screen'
 import { Segmented } from '@components/ui/Segmented'
+import { useFocusInView } from '@components/ui/useFocusInView'
 import { SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
 import type { TitlePart } from '@modules/titles/roll'
@@ -20,6 +21,7 @@ import { TitlePreview } from './TitlePreview'
 
 /** The header, the switch between the parts, and the gaps round them. */
 const ABOVE_PREVIEW = 156
+const HEADER_WIDTH = 320
 
 const PARTS = [
   { value: 'crawl', icon: ScrollText },
@@ -38,6 +40,7 @@ export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
   const { submitForm } = useTitleForm()
   const [part, setPart] = useState<TitlePart>('crawl')
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
+  const focusInView = useFocusInView(scrollRef)
 
   const overview = (
     <>
@@ -53,7 +56,9 @@ export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
 
   return (
     <Screen style={isLandscape && styles.sideBySide}>
-      <View style={isLandscape && [styles.side, { maxWidth: widestPreview }]}>
+      <View
+        style={isLandscape && [styles.side, { maxWidth: Math.max(widestPreview, HEADER_WIDTH) }]}
+      >
         <ScreenHeader
           title={t('titleEditor.title')}
           action={
@@ -64,6 +69,7 @@ export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
       </View>
       <Animated.ScrollView
         ref={scrollRef}
+        {...focusInView}
         // Or iOS leaves the story field under the keyboard.
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

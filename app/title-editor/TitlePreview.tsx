@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   leftOut: { opacity: 0.6 },
   invitation: { paddingHorizontal: SPACE.xl * 2 },
-  badge: { position: 'absolute', bottom: SPACE.s, left: SPACE.s },
+  badge: { position: 'absolute', top: SPACE.s, right: SPACE.s },
 })

@@ -10,6 +10,7 @@ import { Text } from '@components/ui/Text'
 import { PACKS } from '@config/catalog/packs'
 import type { World } from '@config/types/content'
 import { COLORS, RADIUS, SPACE } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
 
 interface WorldCardProps {
   world: World
@@ -19,6 +20,7 @@ interface WorldCardProps {
 
 export function WorldCard({ world, isLocked, onPress }: WorldCardProps): ReactElement {
   const { t } = useTranslation()
+  const { isLandscape } = useLayout()
   const name = t(world.nameKey)
   const pack = t(PACKS.get(world.packId).nameKey)
   return (
@@ -30,7 +32,9 @@ export function WorldCard({ world, isLocked, onPress }: WorldCardProps): ReactEl
       style={styles.card}
     >
       <Picture path={world.picturePath} style={styles.picture}>
-        {isLocked && <Pill tone="brass" icon={Lock} label={pack} style={styles.pack} />}
+        {isLocked && (
+          <Pill small={isLandscape} tone="brass" icon={Lock} label={pack} style={styles.pack} />
+        )}
       </Picture>
       <View style={styles.name}>
         {!isLocked && <Fill tone="blue" radius={0} outlined={false} />}

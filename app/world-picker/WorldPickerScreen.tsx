@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { inRows } from '@components/ui/inRows'
 import { Screen } from '@components/ui/Screen'
 import { WORLDS } from '@config/catalog/worlds'
 import type { World } from '@config/types/content'
@@ -21,9 +22,6 @@ export function WorldPickerScreen({ navigation }: ScreenProps<'WorldPicker'>): R
 
   const isLocked = (world: World): boolean => !ownedPackIds.includes(world.packId)
   const worlds = [...WORLDS.all.filter((world) => !isLocked(world)), ...WORLDS.all.filter(isLocked)]
-  const rows = Array.from({ length: Math.ceil(worlds.length / columns) }, (_, row) =>
-    worlds.slice(row * columns, (row + 1) * columns)
-  )
 
   function handlePick(world: World): void {
     if (hasMadeScene.current || !navigation.isFocused()) return
@@ -36,7 +34,7 @@ export function WorldPickerScreen({ navigation }: ScreenProps<'WorldPicker'>): R
 
   return (
     <Screen title={t('worldPicker.title')}>
-      {rows.map((row, index) => (
+      {inRows(worlds, columns).map((row, index) => (
         <View key={index} style={styles.row}>
           {row.map((world) => (
             <WorldCard

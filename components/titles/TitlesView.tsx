@@ -17,6 +17,8 @@ import { Sky } from './Sky'
 
 // The roll is the movie itself, and standing still it couldn't be read.
 const STEADY = { easing: Easing.linear, reduceMotion: ReduceMotion.Never }
+/** A loop begins this far up its track, so that its first words are already on show. */
+const HEAD_START = 480
 
 interface TitlesViewProps {
   titles: Titles
@@ -33,6 +35,7 @@ export function TitlesView({ titles, part, loop = false, style }: TitlesViewProp
     [crawl, credits, creditsEnabled, part]
   )
   const { durationMs, travel } = roll
+  const start = loop ? Math.min(0.5, HEAD_START / (travel.to - travel.from)) : 0
   const laps = useSharedValue(0)
   const head = useDerivedValue(
     () => travel.from + (travel.to - travel.from) * (loop ? laps.get() % 1 : laps.get())
@@ -42,7 +45,8 @@ export function TitlesView({ titles, part, loop = false, style }: TitlesViewProp
 
   useEffect(() => {
     if (durationMs === 0) return laps.set(0)
-    const done = laps.get()
+    const done = laps.get() || start
+    laps.set(done)
     laps.set(
       loop
         ? withRepeat(
@@ -55,7 +59,7 @@ export function TitlesView({ titles, part, loop = false, style }: TitlesViewProp
         : withTiming(1, { ...STEADY, duration: durationMs * (1 - done) })
     )
     return () => cancelAnimation(laps)
-  }, [laps, durationMs, loop, part])
+  }, [laps, durationMs, loop, part, start])
 
   return (
     <PictureLayer style={style}>

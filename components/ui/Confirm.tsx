@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from './Button'
+import { Columns } from './Columns'
 import type { IconShape } from './Icon'
 import { IconTile } from './IconTile'
 import { Dialog } from './Sheet'
@@ -37,15 +38,17 @@ export function Confirm({
       <Text type="prose" color="soft">
         {message}
       </Text>
-      <Button
-        label={confirmLabel}
-        icon={icon}
-        tone={destructive ? 'danger' : 'crimson'}
-        size="medium"
-        busy={busy}
-        onPress={onConfirm}
-      />
-      <Button label={t('common.cancel')} size="medium" onPress={onClose} />
+      <Columns>
+        <Button
+          label={confirmLabel}
+          icon={icon}
+          tone={destructive ? 'danger' : 'crimson'}
+          size="medium"
+          busy={busy}
+          onPress={onConfirm}
+        />
+        <Button label={t('common.cancel')} size="medium" onPress={onClose} />
+      </Columns>
     </Dialog>
   )
 }

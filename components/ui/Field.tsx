@@ -18,7 +18,7 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'onChangeText'> {
   /** In letters as a person sees them. */
   limit: number
   onChangeText(text: string): void
-  /** For table rows: no label is drawn, and the counter sits inside. */
+  /** For table rows: no label is drawn, and the counter only while typing or at the limit. */
   compact?: boolean
   style?: StyleProp<ViewStyle>
 }
@@ -79,7 +79,7 @@ export function Field({
         ]}
         {...props}
       />
-      {compact && counter}
+      {compact && (isFocused || count >= limit) && counter}
     </View>
   )
 }
@@ -100,8 +100,16 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { flexGrow: 1, minHeight: 96, paddingVertical: SPACE.m, textAlignVertical: 'top' },
-  compact: { paddingHorizontal: SPACE.s, paddingTop: 0, paddingBottom: SPACE.m },
+  multiline: { flexGrow: 1, height: 96, paddingVertical: SPACE.m, textAlignVertical: 'top' },
+  compact: { paddingHorizontal: SPACE.s },
   focused: { borderColor: COLORS.sky, boxShadow: glow(COLORS.sky) },
-  innerCounter: { position: 'absolute', right: SPACE.s, bottom: 3, pointerEvents: 'none' },
+  innerCounter: {
+    position: 'absolute',
+    right: SPACE.s,
+    bottom: -5,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: SPACE.xs,
+    backgroundColor: COLORS.ink,
+    pointerEvents: 'none',
+  },
 })

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { COLORS, DIALOG_WIDTH, RADIUS, SPACE } from '@constants/theme'
@@ -8,6 +8,10 @@ import { Overlay } from './Overlay'
 import { Panel } from './Panel'
 import { Text } from './Text'
 import { Tool } from './Tool'
+import { useFocusInView } from './useFocusInView'
+
+/** A title of more letters is set smaller in portrait. */
+const SHORT_TITLE = 18
 
 interface SheetProps {
   title: string
@@ -30,7 +34,10 @@ function Window({
   children,
 }: SheetProps & { isDocked: boolean }): ReactElement {
   const { t } = useTranslation()
-  const { insets } = useLayout()
+  const { insets, isLandscape } = useLayout()
+  const scrollRef = useRef<ScrollView>(null)
+  const focusInView = useFocusInView(scrollRef)
+  const titleType = isLandscape || title.length <= SHORT_TITLE ? 'title' : 'heading'
   return (
     <Overlay
       label={title}
@@ -44,12 +51,14 @@ function Window({
       <Panel style={[styles.window, isDocked && [styles.docked, { paddingBottom: insets.bottom }]]}>
         <View style={styles.header}>
           {leading}
-          <Text role="heading" type="title" numberOfLines={2} style={styles.title}>
+          <Text role="heading" type={titleType} numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <Tool label={t('common.close')} icon={X} tone="raised" onPress={onClose} />
         </View>
         <ScrollView
+          ref={scrollRef}
+          {...focusInView}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

@@ -1,10 +1,11 @@
 import en from '@config/locales/en.json'
 import ru from '@config/locales/ru.json'
 import { DUELLISTS, takeOf } from '@test/fixtures/takes'
-import { button, expect, openNewScene, passGate, test } from './support/app'
+import { button, centreOf, expect, openNewScene, passGate, test } from './support/app'
 import { openTab } from './support/editor'
 import { openUnmadeMovie, waitForMovie } from './support/movies'
 import { choice } from './support/performing'
+import { dragByMouse } from './support/pointers'
 import { storedFiles, storedScenes } from './support/stored'
 import { storeScenes } from './support/storagePage'
 
@@ -123,4 +124,20 @@ test('acceptance 12: in Russian every screen is Russian, and scenes are counted 
     await page.goto('/')
     await expect(page.getByText(words, { exact: true })).toBeVisible()
   }
+})
+
+test('Settings keeps its question when turned, and a slider follows a drag on a large window', async ({
+  page,
+}) => {
+  await page.goto('/')
+  await button(page, 'Settings').click()
+  await button(page, 'Check audio').click()
+  await page.setViewportSize({ width: 1280, height: 800 })
+  const music = page.getByRole('slider', { name: 'Music volume' })
+  await expect.poll(async () => (await music.boundingBox()).x).toBeGreaterThan(640)
+  await expect(page.getByText(en.settings.heard)).toBeVisible()
+
+  const middle = await centreOf(music)
+  await dragByMouse(page, { ...middle, x: middle.x + 150 }, middle)
+  await expect(music).toHaveAttribute('aria-valuenow', '50')
 })
