@@ -27,6 +27,8 @@ import {
   type ShootMode,
 } from './shoot'
 
+const WINDING = { strideMs: 2000, budgetMs: 40 }
+
 export interface DirectorOptions {
   /** The scene, with the moves to perform on top of. */
   take: Take
@@ -50,6 +52,7 @@ export class Director {
   private readonly listeners = new Set<() => void>()
   private readonly lastDrags = new Map<string, GoEvent>()
   private nextLookMs = 0
+  private shownMs = 0
   /** The clock as the last input found it, so that every reading between two inputs agrees. */
   private now = 0
 
@@ -72,9 +75,28 @@ export class Director {
     return actionPosition(this.shoot, this.now, this.lengths())
   }
 
-  /** What the picture shows at this instant, which may be a little after the last input. */
+  /**
+   * What the picture shows at this instant. After a far seek it winds forward over several frames,
+   * since working out minutes of action at once would freeze a phone.
+   */
   frame(): Frame {
-    return this.engine.frameAt(actionPosition(this.shoot, this.options.clock(), this.lengths()))
+    const began = this.options.clock()
+    const playheadMs = actionPosition(this.shoot, began, this.lengths())
+    const isWinding = playheadMs > this.shownMs + WINDING.strideMs
+    let frame: Frame
+    do {
+      const strides = Math.floor(this.shownMs / WINDING.strideMs) + 1
+      this.shownMs = Math.min(playheadMs, strides * WINDING.strideMs)
+      frame = this.engine.frameAt(this.shownMs)
+    } while (this.shownMs < playheadMs && this.options.clock() - began < WINDING.budgetMs)
+    if (isWinding) this.announce()
+    return frame
+  }
+
+  /** At the playhead, or while the picture winds, as far as that has come. */
+  isOnstage(placementId: string): boolean {
+    const ms = Math.min(this.actionMs(), this.shownMs + WINDING.strideMs)
+    return this.engine.isOnstage(placementId, ms)
   }
 
   /** How far the countdown, the crawl or the credits have run. */

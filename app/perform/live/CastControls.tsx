@@ -27,9 +27,7 @@ function useCanAct({ director }: LiveSet): boolean {
 function EntranceTool({ set, star }: { set: LiveSet; star: CastMember }): ReactElement {
   const { t } = useTranslation()
   const { director } = set
-  const isOnstage = useDirected(director, () =>
-    director.engine.isOnstage(star.mark.id, director.actionMs())
-  )
+  const isOnstage = useDirected(director, () => director.isOnstage(star.mark.id))
   const [comes, goes] = star.kind === 'ship' ? ['arrive', 'leave'] : ['enter', 'exit']
   return (
     <Tool

@@ -31,6 +31,24 @@ function direct(mode, take = takeOf({ placements: DUELLISTS })) {
   return { director, performed, wait, take }
 }
 
+test('after a far seek the picture winds forward a little at a time, and goes back at once', () => {
+  const take = takeOf(
+    { placements: DUELLISTS },
+    { durationMs: 10_000, figures: { hero: [{ at: 7000, kind: 'exit' }] } }
+  )
+  let now = 0
+  const director = new Director({ take, mode: 'play', clock: () => (now += 20), onPerformed() {} })
+  const look = () => [director.frame().timeMs, director.isOnstage('hero')]
+  director.send({ type: 'seek', ms: 9000 })
+  expect([look(), look(), look()]).toEqual([
+    [4000, true],
+    [8000, false],
+    [9000, false],
+  ])
+  director.send({ type: 'seek', ms: 500 })
+  expect(look()).toEqual([500, true])
+})
+
 describe('Record', () => {
   const titled = takeOf({ placements: DUELLISTS, ...TITLES })
   const { crawlMs } = movieTiming(titled)
