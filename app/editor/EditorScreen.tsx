@@ -65,8 +65,7 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
     () => (incomingModelId ? addPlacement(scene, 'incoming', incomingModelId) : scene),
     [scene, incomingModelId]
   )
-  // Placed, with models that are still loading. The view itself shows the first load.
-  const arriving = scene.placements.filter(
+  const isAdding = scene.placements.some(
     ({ modelId }) => drawnModelIds?.includes(modelId) === false
   )
   const showSpeech = useCallback(
@@ -82,7 +81,7 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
   useEffect(() => view?.wake(), [view, tab, ringedId])
   useEffect(() => void sound.prepare(staging.marks().take), [sound, staging])
   useFraming(staging, { placements: scene.placements, selectedId, layout, tab })
-  useThumbnail(scene, view, arriving.length > 0)
+  useThumbnail(scene, view, isAdding)
   useFocusEffect(useCallback(() => () => void dispatch(flushSaves()), [dispatch]))
 
   return (
@@ -104,11 +103,7 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
               style={StyleSheet.absoluteFill}
             />
             {castOf(scene).map((member) => (
-              <FigureTag
-                key={member.mark.id}
-                member={member}
-                isArriving={arriving.includes(member.mark)}
-              />
+              <FigureTag key={member.mark.id} member={member} />
             ))}
             <StageGestures />
             {selected && isPaletteTab(tab) && !readOnly && <FigureHandles mark={selected} />}

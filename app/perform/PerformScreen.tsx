@@ -1,11 +1,11 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react'
 import type { ScreenProps } from '@app/navigation/routes'
 import { Screen } from '@components/ui/Screen'
+import { Waiting } from '@components/Waiting'
 import type { Take } from '@config/types/performance'
 import { PlaySet } from './play/PlaySet'
 import { RecordEntrance } from './record/RecordEntrance'
 import { useKeptTake } from './useKeptTake'
-import { Waiting } from './Waiting'
 
 export function PerformScreen({ navigation, route }: ScreenProps<'Perform'>): ReactElement {
   const { sceneId, mode, hasNewMoves } = route.params

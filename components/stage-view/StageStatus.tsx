@@ -20,18 +20,6 @@ export function StageLoading({ worldId }: { worldId: string }): ReactElement {
   )
 }
 
-export function StageAdding(): ReactElement {
-  const { t } = useTranslation()
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={COLORS.brass}
-      style={StyleSheet.absoluteFill}
-    />
-  )
-}
-
 export function StageFailure({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation()
   return (

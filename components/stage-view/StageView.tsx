@@ -23,11 +23,12 @@ import { useIsActive } from '@hooks/useIsForeground'
 import { useLayout } from '@hooks/useLayout'
 import type { Detail } from '@stage/contents'
 import type { StageHandle, StagePicture, ViewSize } from '@stage/types'
+import { Waiting } from '../Waiting'
 import { FrameLoop } from './FrameLoop'
 import { createLiveStage } from './liveStage'
 import { pixelRatioFor } from './quality'
 import { StageCanvas } from './StageCanvas'
-import { StageAdding, StageFailure, StageLoading } from './StageStatus'
+import { StageFailure, StageLoading } from './StageStatus'
 import { useStageContents } from './useStageContents'
 
 interface StageViewProps {
@@ -114,7 +115,7 @@ export function StageView({
         </StageCanvas>
       </ErrorBoundary>
       {status === 'loading' && <StageLoading worldId={scene.worldId} />}
-      {status === 'adding' && !playing && <StageAdding />}
+      {status === 'adding' && !playing && <Waiting />}
     </View>
   )
 }

@@ -138,7 +138,7 @@ test('a model that is still loading shows progress, and leaving waits to photogr
 
   await press('Zip')
   await press('Back')
-  expect(screen.getByLabelText('Loading…')).toBeOnTheScreen()
+  expect(await screen.findByLabelText('Loading…')).toBeOnTheScreen()
   expect(photograph).toHaveBeenCalledTimes(1)
   await act(async () => finishReading())
   expect(await screen.findByRole('button', { name: 'New scene' })).toBeOnTheScreen()

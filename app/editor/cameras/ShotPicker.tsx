@@ -9,9 +9,11 @@ import { Segmented } from '@components/ui/Segmented'
 import { type Shot, SHOTS } from '@config/types/scene'
 import { chooseShot } from '@modules/scene/cameras'
 import { useEditor } from '../EditorContext'
+import { useStage } from '../stage/StageContext'
 import { useEdit } from '../useEdit'
 
 const ICONS: Record<Shot, IconShape> = { wide: Expand, close: ScanFace, shoulder: UsersRound }
+const ROOM_FOR_ICONS = 340
 
 interface ShotPickerProps {
   style: ViewStyle
@@ -20,6 +22,7 @@ interface ShotPickerProps {
 export function ShotPicker({ style }: ShotPickerProps): ReactElement {
   const { t } = useTranslation()
   const { cameras, activeCamera } = useEditor().scene
+  const isNarrow = useStage().layout.shelf.width < ROOM_FOR_ICONS
   const edit = useEdit()
   return (
     <Segmented
@@ -27,7 +30,7 @@ export function ShotPicker({ style }: ShotPickerProps): ReactElement {
       options={SHOTS.map((value) => ({
         value,
         label: t(`editor.cameras.${value}`),
-        icon: ICONS[value],
+        icon: isNarrow ? undefined : ICONS[value],
       }))}
       value={cameras[activeCamera - 1].shot}
       onChange={(shot) => edit((scene) => chooseShot(scene, activeCamera, shot))}

@@ -2,11 +2,11 @@ import Clock from 'lucide-react-native/icons/clock'
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { IconTile } from '@components/ui/IconTile'
 import { Press } from '@components/ui/Press'
 import { MODELS } from '@config/catalog/models'
-import { COLORS, RADIUS, TARGET } from '@constants/theme'
+import { RADIUS, TARGET } from '@constants/theme'
 import { useAppSelector } from '@hooks/useStore'
 import { clamp } from '@modules/math/scalar'
 import type { CastMember } from '@modules/performance/cast'
@@ -18,8 +18,6 @@ import { useStage } from './StageContext'
 
 interface FigureTagProps {
   member: CastMember
-  /** Its model is still loading. */
-  isArriving: boolean
 }
 
 /**
@@ -27,10 +25,7 @@ interface FigureTagProps {
  * under the stage's gestures, so fingers never meet it, and waits at the border while its figure
  * is out of view.
  */
-export function FigureTag({
-  member: { mark, weaponModelId },
-  isArriving,
-}: FigureTagProps): ReactElement {
+export function FigureTag({ member: { mark, weaponModelId } }: FigureTagProps): ReactElement {
   const { t } = useTranslation()
   const { select } = useEditor()
   const { left, top, width, height } = useStage().layout.stage
@@ -56,18 +51,13 @@ export function FigureTag({
         onPress={() => select(mark.id)}
         style={styles.tag}
       >
-        {isArriving && (
-          <ActivityIndicator aria-label={t('common.loading')} size="large" color={COLORS.white} />
-        )}
         {(isLocked || mark.startsOffstage) && (
-          <View style={styles.badge}>
-            <IconTile
-              icon={isLocked ? Lock : Clock}
-              tone={isLocked ? 'brass' : 'blue'}
-              size={24}
-              round
-            />
-          </View>
+          <IconTile
+            icon={isLocked ? Lock : Clock}
+            tone={isLocked ? 'brass' : 'blue'}
+            size={24}
+            round
+          />
         )}
       </Press>
     </Pinned>
@@ -75,6 +65,5 @@ export function FigureTag({
 }
 
 const styles = StyleSheet.create({
-  tag: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
-  badge: { position: 'absolute', right: 0, bottom: 0 },
+  tag: { alignItems: 'flex-end', justifyContent: 'flex-end', borderRadius: RADIUS.round },
 })

@@ -30,7 +30,7 @@ export function CameraButtons({
   const isAuto = useDirected(director, () => director.autoCamera)
   const working = cameras.filter(({ enabled }) => enabled)
   return (
-    <View style={[styles.cameras, style]}>
+    <View role="radiogroup" aria-label={t('editor.tabs.Cameras')} style={[styles.cameras, style]}>
       {cameras.map(({ slot, enabled }) => (
         <Card
           key={slot}

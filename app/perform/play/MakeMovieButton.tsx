@@ -14,6 +14,7 @@ import { endingAt } from '@modules/performance/performance'
 import { formatClock } from '@modules/text/clock'
 import { maxActionMs, movieTiming } from '@modules/titles/timing'
 import { createMovie, hasRoomToRecord } from '@state/workflows/movies'
+import { useIsSmallPhone } from '../live/SetLayout'
 import { NoRoomDialog } from '../NoRoomDialog'
 
 interface MakeMovieButtonProps {
@@ -33,6 +34,7 @@ export function MakeMovieButton({
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { isLandscape } = useLayout()
+  const isSmall = useIsSmallPhone()
   const [step, setStep] = useState<'idle' | 'busy' | 'noRoom' | { tooLong: Take }>('idle')
 
   async function make(take: Take): Promise<void> {
@@ -61,7 +63,7 @@ export function MakeMovieButton({
   } as const
   return (
     <>
-      {isLandscape ? (
+      {isLandscape && !isSmall ? (
         <Button {...control} icon={Clapperboard} busy={isBusy} />
       ) : (
         <Tool

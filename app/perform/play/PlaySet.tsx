@@ -139,7 +139,11 @@ export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps):
       left={!isBeside && <CameraColumn set={set} />}
       picture={picture}
       right={
-        <View style={isBeside ? [styles.row, styles.grow] : styles.side}>
+        <View
+          style={
+            isBeside ? [styles.row, styles.grow] : [styles.side, { width: isSmall ? 188 : 228 }]
+          }
+        >
           {isBeside && <Timeline {...timeline} style={styles.grow} />}
           <View style={isBeside ? styles.toolColumn : [styles.row, styles.sideRow]}>{tools}</View>
           {!isBeside && <MakeMovieButton {...movie} style={styles.sideRow} />}
@@ -176,7 +180,7 @@ const styles = StyleSheet.create({
   wideTimeline: { maxHeight: '35%' },
   lowCameras: { height: 50 },
   cameras: { height: 64, flexGrow: 1, maxHeight: 88 },
-  side: { width: 228, justifyContent: 'center', gap: SPACE.m },
+  side: { justifyContent: 'center', gap: SPACE.m },
   sideRow: { flex: 1, maxHeight: 76 },
   toolColumn: { width: 76, gap: 6 },
   corner: { position: 'absolute', top: SPACE.s },

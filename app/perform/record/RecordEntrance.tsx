@@ -9,12 +9,12 @@ import { IconTile } from '@components/ui/IconTile'
 import { Screen } from '@components/ui/Screen'
 import { Dialog } from '@components/ui/Sheet'
 import { Text } from '@components/ui/Text'
+import { Waiting } from '@components/Waiting'
 import { WORLDS } from '@config/catalog/worlds'
 import { useAppDispatch } from '@hooks/useStore'
 import { EMPTY_PERFORMANCE, hasEvents } from '@modules/performance/performance'
 import { hasRoomToRecord } from '@state/workflows/movies'
 import { NoRoomDialog } from '../NoRoomDialog'
-import { Waiting } from '../Waiting'
 import { RecordSet, type RecordSetProps } from './RecordSet'
 
 /** What comes before the countdown: is there room, and with or without the kept moves? */

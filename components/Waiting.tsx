@@ -11,16 +11,7 @@ export function Waiting(): ReactElement {
       aria-label={t('common.loading')}
       size="large"
       color={COLORS.brass}
-      style={styles.shade}
+      style={StyleSheet.absoluteFill}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  shade: {
-    position: 'absolute',
-    inset: 0,
-    backgroundColor: `${COLORS.ink}66`,
-    pointerEvents: 'none',
-  },
-})
