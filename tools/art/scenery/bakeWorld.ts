@@ -16,6 +16,9 @@ const MAX_ERROR: Record<Detail, number> = { full: 0.003, light: 0.011 }
 /** Whatever lies inside its ring's radius is drawn from every side. */
 const RING_RADIUS = { near: 9, far: 25, sky: 100 }
 
+/** The floor has too few vertices to draw a long shadow, which would be a smudge. */
+const FLOOR_SHADOW_REACH = 0.9
+
 /** A world, as rings round the stage. */
 export interface WorldPlan {
   climate: Climate
@@ -57,6 +60,10 @@ export function bakeWorld(
     towardsSun: directionOf({ bearing: shadowBearing + 180, rise: climate.sun.rise }),
     trace: createTracer(merge(solids)),
   }
+  const underfoot: Lighting = {
+    ...shadowed,
+    trace: (origin, direction) => shadowed.trace(origin, direction, FLOOR_SHADOW_REACH),
+  }
   const visible = (layer: Layer): BufferGeometry => dropUnseen(merge(parts[layer]))
   const lit = (layer: Layer, lighting = shadowed): BufferGeometry =>
     stripForStage(bakeLight(visible(layer), lighting))
@@ -64,7 +71,7 @@ export function bakeWorld(
     simplifyByDistance(geometry, MAX_ERROR[detail])
 
   const unlit = {
-    stage: merge([simplified(lit('rim')), lit('floor')]),
+    stage: merge([simplified(lit('rim')), lit('floor', underfoot)]),
     surround: sortIntoRing(simplified(lit('near')), RING_RADIUS.near),
     distance: sortIntoRing(
       simplified(lit('far', { ...shadowed, trace: () => null })),

@@ -18,6 +18,8 @@ export interface Climate {
   /** The sky from nadir (-1) to zenith (1), towards the glare and away from it. */
   brightSky: Ramp
   darkSky: Ramp
+  /** The two colours of a band of star dust that winds round a night sky. */
+  nebula?: readonly [string, string]
   glare: SkySpot & { colour: string }
   /** It stands opposite the look's `shadowBearing`, apart from the glare, to light from the side. */
   sun: { rise: number; colour: string; power: number }
@@ -39,17 +41,30 @@ export function brightnessAt({ glare }: Climate, direction: Vector3): number {
   )
 }
 
+function withNebula({ nebula }: Climate, sky: Color, { x, y, z }: Vector3): Color {
+  if (!nebula) return sky
+  const angle = Math.atan2(x, -z)
+  const offCourse = (y - 0.33 - 0.07 * Math.cos(angle * 3)) / 0.1
+  const density = 0.62 + 0.3 * Math.sin(angle * 7 + 1)
+  return sky.lerp(
+    mix(...nebula, 0.5 + Math.sin(angle * 4) / 2),
+    density * Math.exp(-(offCourse ** 2))
+  )
+}
+
 /** The sky behind a point. Dome, fog, clouds and planets all start from it, so they agree. */
 export function skyAt(climate: Climate, point: Vector3): Color {
   const direction = point.clone().normalize()
   const glare = directionOf(climate.glare)
   const falloff = direction.distanceToSquared(glare) * 60 + (direction.y - glare.y) ** 2 * 110
-  return rampAt(climate.darkSky, direction.y)
-    .lerp(rampAt(climate.brightSky, direction.y), brightnessAt(climate, direction))
-    .lerp(
-      new Color(climate.glare.colour),
-      0.85 * smoothstep(-0.06, 0.01, direction.y) * Math.exp(-falloff)
-    )
+  const clear = rampAt(climate.darkSky, direction.y).lerp(
+    rampAt(climate.brightSky, direction.y),
+    brightnessAt(climate, direction)
+  )
+  return withNebula(climate, clear, direction).lerp(
+    new Color(climate.glare.colour),
+    0.85 * smoothstep(-0.06, 0.01, direction.y) * Math.exp(-falloff)
+  )
 }
 
 /** Fog by distance and by depth below the stage. It is mixed in sRGB, which keeps it saturated. */

@@ -121,12 +121,12 @@ export class Sky {
     }
   }
 
-  /** Flat, scalloped clouds, one at each bearing, that fade into the sky at their feet. */
-  clouds(at: readonly number[], dark: string, bright: string): void {
+  /** Flat, scalloped clouds, one at each bearing, that fade into the sky at their feet. `lift` raises them. */
+  clouds(at: readonly number[], dark: string, bright: string, lift = 0): void {
     const { site, climate } = this
     at.forEach((bearing, index) => {
       const width = site.random(15, 22)
-      const foot = index % 2 ? site.random(26, 34) : site.random(14, 20)
+      const foot = lift + (index % 2 ? site.random(26, 34) : site.random(14, 20))
       const humps = CLOUD_HUMPS.map(({ along, height }) => ({
         along,
         height: height * site.random(0.75, 1.15),

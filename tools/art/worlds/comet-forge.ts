@@ -55,6 +55,7 @@ const climate: Climate = {
     [0.35, '#28144c'],
     [1, '#1c1040'],
   ],
+  nebula: ['#2c4898', '#782c88'],
   glare: { bearing: 2, rise: 0.01, colour: '#ffb868' },
   sun: { rise: 0.55, colour: '#a8d0ff', power: 0.7 },
   lightFromAbove: '#9498cc',
@@ -124,7 +125,7 @@ function rim(site: Site): void {
     site.tube(STEEL, [0.075], ...pipe)
     site.fine.tube(BRASS, [0.11], polar(bearing + 6.5, 7.5, 0.56), polar(bearing + 8.5, 7.5, 0.56))
   }
-  for (const bearing of [-80, -36, 36, 102, 154, 206, 250]) brazier(site.cutaway(bearing, 6.9))
+  for (const bearing of [-78, -30, 30, 104, 156, 250]) brazier(site.cutaway(bearing, 6.9))
   for (const bearing of [-50, 118, 232]) anvil(site.cutaway(bearing, 6.6, 0.9))
   for (const bearing of [64, 170, 266]) boiler(site.cutaway(bearing, 6.6))
   for (const bearing of [-65, 50, 86, 190]) oreCart(site.cutaway(bearing, 6.6, 0.9))
@@ -156,8 +157,8 @@ function near(site: Site): void {
   greatFurnace(site.around(1, 20, LAVA_LEVEL))
   caughtComet(site.around(-40, 18, LAVA_LEVEL))
   starHammer(site.around(44, 21, LAVA_LEVEL))
-  crucible(site.around(222, 18.5, LAVA_LEVEL))
-  coolingRack(site.around(128, 16, LAVA_LEVEL))
+  crucible(site.around(222, 19.5, LAVA_LEVEL, 1.25))
+  coolingRack(site.around(128, 17, LAVA_LEVEL, 1.25))
   for (const bearing of [88, 175, 272]) {
     const mill = site.around(bearing, 21, LAVA_LEVEL)
     basalt(mill.posed({}), site.detail(22, 10), 3.6, 8)
@@ -177,7 +178,7 @@ function near(site: Site): void {
 function volcano(site: Site): void {
   const slope = through([1.5, 0], [0.75, 0.35], [0.4, 0.72], [0.26, 1])
   site.glowing.faceted.add(
-    (_position, { x }) => mix('#481c58', '#702860', x + 0.5),
+    (_position, { x }) => mix('#24184c', '#583078', x + 0.5),
     lathe(slope, 9)
   )
   site.glowing.lathe(FIRE[1], [0.3, 0.94], [0.24, 1.03], [0, 1.04])
@@ -200,8 +201,8 @@ function far(site: Site): void {
     const outcrop = site.fine.around(bearing + 10, site.random(70, 90), LAVA_LEVEL - 2)
     basalt(outcrop.posed({ roll: site.random(-20, 20) }), 12, 6, height * 1.6)
   })
-  for (const bearing of [-21, 64, 108, 152, 198, 248, 296])
-    volcano(site.around(bearing, 108, LAVA_LEVEL, site.random(13, 18)))
+  for (const bearing of [-24, 68, 152, 198, 296])
+    volcano(site.around(bearing, 96, LAVA_LEVEL, bearing < 0 ? 13 : site.random(19, 23)))
   ridges(site, '#482060', 2)
 }
 
@@ -227,10 +228,10 @@ function comet(sky: Sky, spot: SkySpot, size: number, sweep: number): void {
 
 function sky(night: Sky): void {
   night.stars(340)
-  comet(night, { bearing: -20, rise: 0.22 }, 5, 33)
+  comet(night, { bearing: -16, rise: 0.25 }, 5, 33)
   comet(night, { bearing: 84, rise: 0.22 }, 4, 35)
   comet(night, { bearing: 184, rise: 0.22 }, 6, 28)
-  comet(night, { bearing: 286, rise: 0.25 }, 3, 35)
+  comet(night, { bearing: 270, rise: 0.25 }, 5, 35)
   night.planet({ bearing: 110, rise: 0.27, radius: 24, bands: ['#ffc890', '#f07878'] })
   night.planet({
     bearing: 250,

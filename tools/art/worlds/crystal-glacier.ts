@@ -136,7 +136,7 @@ function rim(site: Site): void {
         site.oneOf(CRYSTALS)
       )
   })
-  for (const bearing of [-74, -31, 58, 100, 152, 204, 256]) frostLamp(site.cutaway(bearing, 7))
+  for (const bearing of [-74, -28, 58, 100, 152, 200, 252]) frostLamp(site.cutaway(bearing, 7))
   for (const bearing of [-45, 116, 228]) snowAlien(site.cutaway(bearing, 6.6))
   for (const bearing of [42, 176, 300]) sledge(site.cutaway(bearing, 6.5))
   for (const bearing of [-88, 72, 136, 192, 243])
@@ -155,7 +155,7 @@ function near(site: Site): void {
     water
   )
   palace(site.around(21, 20, 0.7))
-  frozenRocket(site.around(-39, 18.5, 0.3))
+  frozenRocket(site.around(-41, 18.5, 0.3, 1.15))
   observatory(site.around(128, 19, 0.6))
   frozenFalls(site.around(218, 20))
   crystalGate(site.around(74, 20, 0.2))

@@ -56,6 +56,7 @@ const climate: Climate = {
     [0.4, '#0c2448'],
     [1, '#0a1434'],
   ],
+  nebula: ['#146878', '#50308c'],
   glare: { ...ECLIPSE, colour: '#30b890' },
   sun: { rise: 0.5, colour: '#b8ffd0', power: 0.65 },
   lightFromAbove: '#98acdc',
@@ -118,11 +119,11 @@ function rim(site: Site): void {
     wall.block(STONE[2], [0, 0.5, 0], [0.7, 0.75, 0.48])
     wall.glowing.add(GOLD, new CircleGeometry(0.11, 4).translate(0, 0.58, 0.27))
   }
-  for (const bearing of [-60, 30, 104, 154, 204, 256]) moonLamp(site.cutaway(bearing, 6.9))
-  for (const bearing of [-86, 82, 180, 236]) standard(site.cutaway(bearing, 7.1))
-  for (const bearing of [3, 68, 141, 288]) topiary(site.cutaway(bearing, 6.8))
+  for (const bearing of [-58, 30, 106, 154, 250]) moonLamp(site.cutaway(bearing, 6.9))
+  for (const bearing of [92, 196, 268]) standard(site.cutaway(bearing, 7.1))
+  for (const bearing of [3, 68, 141, 236]) topiary(site.cutaway(bearing, 6.8))
   for (const bearing of [-48, 116, 166]) crystalBall(site.cutaway(bearing, 6.6))
-  for (const bearing of [-34, 53, 193, 246]) spellBooks(site.cutaway(bearing, 6.6, 0.85))
+  for (const bearing of [-34, 53, 184, 284]) spellBooks(site.cutaway(bearing, 6.6, 0.85))
 }
 
 function near(site: Site): void {
@@ -130,8 +131,8 @@ function near(site: Site): void {
   keep(site.around(-23, 20.5, 0.4))
   orrery(site.around(38, 18, 0.5))
   moonGate(site.around(128, 19, 0.3))
-  hourglass(site.around(222, 18, 0.3))
-  hatFountain(site.around(286, 18, 0.4))
+  hourglass(site.around(222, 18.5, 0.3, 1.2))
+  hatFountain(site.around(284, 17.5, 0.8, 1.25))
   floatingStair(site.around(176, 21))
   floatingStair(site.around(82, 22, -1))
   bearings(18, 8).forEach((bearing, index) => {

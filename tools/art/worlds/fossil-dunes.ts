@@ -53,11 +53,11 @@ const climate: Climate = {
     [0.42, '#1478b8'],
     [1, '#1858a8'],
   ],
-  glare: { bearing: SUN, rise: 0.14, colour: '#fff4c8' },
-  sun: { rise: 0.5, colour: '#ffd8a0', power: 0.88 },
+  glare: { bearing: SUN, rise: 0.22, colour: '#fff4c8' },
+  sun: { rise: 0.5, colour: '#ffe4b8', power: 0.88 },
   lightFromAbove: '#a8a4e0',
-  lightFromBelow: '#f0b4a8',
-  fog: { bright: '#f0a890', dark: '#c888b0', depth: 105 },
+  lightFromBelow: '#dcb0c8',
+  fog: { bright: '#d888a8', dark: '#9878c8', depth: 72 },
 }
 
 function sandHeight(point: Vector3): number {
@@ -132,7 +132,7 @@ function ruinedWall(site: Site): void {
 
 function rim(site: Site): void {
   ruinedWall(site)
-  for (const bearing of [-76, 64, 106, 152, 206, 250]) tuskLamp(site.cutaway(bearing, 7.1))
+  for (const bearing of [-62, 64, 106, 158, 204, 252]) tuskLamp(site.cutaway(bearing, 7.1))
   for (const bearing of [-30, 118, 238]) jars(site.cutaway(bearing, 6.8))
   for (const bearing of [50, 168, 268]) mountedShell(site.cutaway(bearing, 6.7))
   for (const bearing of [-45, 90, 192]) boneBarrow(site.cutaway(bearing, 6.6))
@@ -151,10 +151,10 @@ function near(site: Site): void {
   shellHouse(onSand(-36, 18))
   camp(onSand(130, 18))
   oasis(site.around(226, 16.5))
-  nest(onSand(180, 15))
+  nest(onSand(182, 16, 1.45))
   ribcage(onSand(84, 18, 5.6).posed({ turn: 55 }), 6)
   ribcage(onSand(278, 18, 6).posed({ turn: -60 }), 7)
-  for (const bearing of [-55, 60, 104, 160, 198, 254])
+  for (const bearing of [-55, 60, 160, 254])
     rockTower(onSand(bearing, site.random(24, 28), site.random(6, 9)), 'hoodoo')
   bearings(48).forEach((bearing, index) => {
     const spot = onSand(
@@ -204,7 +204,7 @@ function sky(day: Sky): void {
     bands: ['#fff4e0', '#ffc0c0'],
     rings: '#fff8e8',
   })
-  day.clouds(bearings(11, 8), '#ffffff', '#fff8e0')
+  day.clouds([-44, 8, 46, 96, 122, 150, 176, 232, 260, 288], '#ffffff', '#fff8e0', 54)
 }
 
 /** A dig among the bones of giants, on a bright desert afternoon. */

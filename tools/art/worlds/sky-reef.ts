@@ -176,16 +176,16 @@ function far(site: Site): void {
       site.around(index * 137.5, radius, -5.5 - radius * 0.02, 2 + radius * 0.083).thinned(index, 2)
     )
   }
-  const shoals = [-6, 62, 98, 196, 250, 296]
+  const shoals = [-6, 62, 112, 186, 242]
   shoals.forEach((bearing, index) =>
     shoal(site.around(bearing, 20, 6.6), index % 2 ? LAGOON : MANGO, 9)
   )
-  for (const bearing of [152, 200, 288])
+  for (const bearing of [148, 204, 280])
     jellyfish(
       site.around(bearing, 32, site.random(7, 10), 4.5).posed({ roll: 12 }),
       site.oneOf([ROSE, LILAC])
     )
-  skyWhale(site.around(-58, 56, 13, 3.6).posed({ roll: -6 }))
+  skyWhale(site.around(-56, 34, 9.5, 2.5).posed({ roll: -6 }))
 }
 
 function sky(dawn: Sky): void {
@@ -198,7 +198,7 @@ function sky(dawn: Sky): void {
     rings: '#fff0f8',
   })
   dawn.planet({ bearing: 256, rise: 0.27, radius: 28, bands: ['#ffe8f0', '#ffc8d8'] })
-  dawn.clouds(bearings(13, 14), '#ffe8f8', '#fff4e0')
+  dawn.clouds([-44, -14, 16, 50, 80, 130, 204, 230, 284], '#fff0f8', '#fff4e0', 58)
   const segments = dawn.site.detail(40, 18)
   const bow = new RingGeometry(92, 118, segments, RAINBOW.length - 1, 0, Math.PI)
   dawn.hang(bow, { bearing: 170, rise: 0 }, SKY_DISTANCE.sun, ({ y }, _normal, index) => {

@@ -113,13 +113,13 @@ export function frozenFalls(site: Site): void {
   }
   for (let strand = -3; strand <= 3; strand++) {
     const x = strand * 0.4
-    const water = rising(mix(JADE[2], JADE[1], Math.abs(strand % 2) * 0.6), JADE[1], 0, 9)
+    const water = rising(SNOW, mix(ICE[1], '#38d8e8', site.random()), site.random(-2, 1), 6)
     site.glowing.tube(
       water,
-      [0.25, 0.3, 0.42],
+      [0.25, site.random(0.24, 0.4), 0.3, site.random(0.4, 0.6)],
       [x * 0.8, 6.4, 0],
-      [x, 6, 1.5],
-      [x * 1.1, 3, 2.1],
+      [x, site.random(5.7, 6.2), 1.5],
+      [x * 1.1, 3, site.random(1.9, 2.4)],
       [x * 1.3, -1.2, 2.3]
     )
     site.ball(SNOW, [x * 1.8, -0.7, 2.9], site.random(0.6, 1))
