@@ -2,7 +2,10 @@ import Check from 'lucide-react-native/icons/check'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { TEXT_LIMITS } from '@config/limits'
+import { SPACE } from '@constants/theme'
+import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
 import { selectScene } from '@state/selectors'
 import { renameScene } from '@state/workflows/scenes'
@@ -21,6 +24,7 @@ export function RenameDialog({ sceneId, onClose }: RenameDialogProps): ReactElem
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const title = useAppSelector((state) => selectScene(state, sceneId)?.title ?? '')
+  const { isLandscape } = useLayout()
   const typed = useRef(title)
 
   function handleDone(): void {
@@ -34,14 +38,22 @@ export function RenameDialog({ sceneId, onClose }: RenameDialogProps): ReactElem
       leading={<IconTile icon={Pencil} tone="brass" size={44} round />}
       onClose={handleDone}
     >
-      <TitleField title={title} onType={(text) => (typed.current = text)} onSubmit={handleDone} />
-      <Button
-        label={t('common.save')}
-        icon={Check}
-        tone="crimson"
-        size="medium"
-        onPress={handleDone}
-      />
+      <View style={[styles.form, isLandscape && styles.line]}>
+        <View style={isLandscape && styles.field}>
+          <TitleField
+            title={title}
+            onType={(text) => (typed.current = text)}
+            onSubmit={handleDone}
+          />
+        </View>
+        <Button
+          label={t('common.save')}
+          icon={Check}
+          tone="crimson"
+          size={isLandscape ? 'regular' : 'medium'}
+          onPress={handleDone}
+        />
+      </View>
     </Dialog>
   )
 }
@@ -72,3 +84,10 @@ function TitleField({ title, onType, onSubmit }: TitleFieldProps): ReactElement 
     />
   )
 }
+
+const styles = StyleSheet.create({
+  form: { gap: SPACE.m },
+  // In landscape a keyboard leaves room for one line.
+  line: { flexDirection: 'row', alignItems: 'flex-end' },
+  field: { flex: 1 },
+})

@@ -1,3 +1,7 @@
+function isWithinReach(control: Element | null): boolean {
+  return control !== document.body && !control?.closest('[aria-hidden=true]')
+}
+
 /** When a dialog or a screen closes, what it covered gets back the focus that it had. */
 export function watchUncovering(): () => void {
   let latestFirst: HTMLElement[] = []
@@ -8,9 +12,10 @@ export function watchUncovering(): () => void {
   }
 
   const observer = new MutationObserver((changes) => {
+    if (isWithinReach(document.activeElement)) return
     for (const { target } of changes) {
       latestFirst
-        .find((control) => target.contains(control) && !control.closest('[aria-hidden=true]'))
+        .find((control) => target.contains(control) && isWithinReach(control))
         ?.focus({ preventScroll: true })
     }
   })

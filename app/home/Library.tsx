@@ -37,6 +37,13 @@ export function Library(destinations: Destinations): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       )}
+      {/* It comes first, so that a keyboard or a screen reader needn't pass every scene. */}
+      <SafeArea
+        style={[styles.controls, isLandscape && { width: artWidth, paddingRight: SPACE.m }]}
+      >
+        {isLandscape && <Wordmark size={Math.min(artWidth / 8, 46)} style={styles.wordmark} />}
+        <HomeHud {...destinations} />
+      </SafeArea>
       <View style={[styles.lists, { marginLeft: artWidth, paddingRight: insets.right }]}>
         <SceneGrid
           width={width - artWidth - insets.right}
@@ -52,12 +59,6 @@ export function Library(destinations: Destinations): ReactElement {
           />
         )}
       </View>
-      <SafeArea
-        style={[styles.controls, isLandscape && { width: artWidth, paddingRight: SPACE.m }]}
-      >
-        {isLandscape && <Wordmark size={Math.min(artWidth / 8, 46)} style={styles.wordmark} />}
-        <HomeHud {...destinations} />
-      </SafeArea>
     </View>
   )
 }
@@ -65,6 +66,13 @@ export function Library(destinations: Destinations): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.night },
   lists: { flex: 1 },
-  controls: { position: 'absolute', top: 0, bottom: 0, width: '100%', justifyContent: 'flex-end' },
+  controls: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    bottom: 0,
+    width: '100%',
+    justifyContent: 'flex-end',
+  },
   wordmark: { marginBottom: 'auto' },
 })

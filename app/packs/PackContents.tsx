@@ -87,9 +87,9 @@ export function PackContents({ pack }: PackContentsProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.s },
-  worlds: { flexGrow: 3, minHeight: 92 },
+  worlds: { flexGrow: 3, minHeight: 80 },
   models: { flexGrow: 1 },
-  portrait: { flexGrow: 1, minHeight: 64 },
+  portrait: { flexGrow: 1, minHeight: 60 },
   name: { padding: 3 },
   track: { flex: 1 },
   trackIcons: {

@@ -85,7 +85,7 @@ export function ReadyMovie({ movie, scene }: ReadyMovieProps): ReactElement {
           size="medium"
           stacked
           onPress={handleShare}
-          style={[styles.choice, styles.share]}
+          style={styles.choice}
         />
         {!isReadOnly && <ChangeButton movie={movie} style={styles.choice} />}
         <DiscardButton movie={movie} stacked style={styles.choice} />
@@ -97,6 +97,5 @@ export function ReadyMovie({ movie, scene }: ReadyMovieProps): ReactElement {
 const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
   row: { flexDirection: 'row', gap: SPACE.s },
-  choice: { flex: 1, paddingHorizontal: SPACE.xs },
-  share: { flex: 1.25 },
+  choice: { flex: 1, paddingHorizontal: 6 },
 })

@@ -9,7 +9,7 @@ import { PICTURE_ASPECT } from '@modules/cameras/projection'
 
 const STRIP_HEIGHT = 56
 /** What the picture must leave for the rest: beside it in landscape, and round it in portrait. */
-const ROOM = { beside: 244, aboveAndBelow: 430 }
+const ROOM = { beside: 276, aboveAndBelow: 430 }
 
 interface ReviewLayoutProps {
   title: string

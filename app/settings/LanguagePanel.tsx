@@ -36,7 +36,7 @@ export function LanguagePanel(): ReactElement {
                 icon={locale === chosen ? CircleCheck : Circle}
                 tone={locale === chosen ? 'blue' : 'raised'}
                 onPress={() => dispatch(settingsChanged({ locale }))}
-                style={styles.language}
+                style={[styles.language, columns === 1 && styles.listed]}
               />
             ))}
           </View>
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
   languages: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACE.s },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   language: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  listed: { justifyContent: 'flex-start', gap: SPACE.m, paddingHorizontal: SPACE.l },
 })

@@ -8,6 +8,7 @@ test.use({ viewport: { width: 360, height: 640 } })
 
 async function faultsOn(page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .setLegacyMode()
     .analyze()

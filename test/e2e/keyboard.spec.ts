@@ -22,7 +22,7 @@ test('menus, dialogs and settings work by keyboard alone', async ({ page, baseUR
   await press('Escape')
   await expect(more).toBeFocused()
 
-  await press('Tab', 'Tab', 'Enter')
+  await press('Shift+Tab', 'Shift+Tab', 'Shift+Tab', 'Enter')
   await choice(page, 'English').press('ArrowRight')
   await expect(choice(page, 'Русский')).toBeFocused()
   await expect(page.locator('html')).toHaveAttribute('lang', 'ru')
