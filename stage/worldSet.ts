@@ -2,7 +2,7 @@ import type { Mesh, Object3D, PerspectiveCamera } from 'three'
 import type { WorldLook } from '@config/catalog/worldLooks'
 import type { StageAsset } from './assets/parseAsset'
 import { createMotes } from './effects/motes'
-import { createMesh } from './layers'
+import { createMesh, type Layer } from './layers'
 import { createFlatMaterial } from './materials/flat'
 import { createGlowMaterial } from './materials/glow'
 import { arcSeenBy, cullRing } from './rings'
@@ -29,11 +29,7 @@ export function buildWorldSet(
     const isHalo = name === 'glow'
     const mesh: Mesh = isHalo
       ? createMesh(geometry, halo, 'halos')
-      : createMesh(
-          geometry,
-          flat,
-          name === 'stage' || name === 'sky' || name === 'distance' ? name : 'surround'
-        )
+      : createMesh(geometry, flat, name as Layer)
     // three obeys a geometry's groups only for a list of materials.
     if (ring) mesh.material = [flat]
     mesh.matrixWorld.copy(unpack)

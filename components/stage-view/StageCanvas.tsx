@@ -2,7 +2,7 @@ import { Canvas, useFrame } from '@react-three/fiber/native'
 import type { ExpoWebGLRenderingContext } from 'expo-gl'
 import type { ReactElement } from 'react'
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native'
-import { CANVAS_SETTINGS, type StageCanvasProps } from './stageRenderer'
+import { canvasSettings, type StageCanvasProps } from './stageRenderer'
 
 /**
  * expo-gl queues frames without limit, so a slow GPU would fall ever further behind while every
@@ -26,7 +26,7 @@ export function StageCanvas({ pixelRatio, children }: StageCanvasProps): ReactEl
       collapsable={false}
       style={[styles.scaled, { width: side, height: side, transform: [{ scale: 1 / share }] }]}
     >
-      <Canvas {...CANVAS_SETTINGS} pointerEvents="none">
+      <Canvas {...canvasSettings(true)} pointerEvents="none">
         {Platform.OS === 'android' && <WaitForLastFrame />}
         {children}
       </Canvas>

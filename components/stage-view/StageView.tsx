@@ -21,7 +21,6 @@ import type { Scene } from '@config/types/scene'
 import { useServices } from '@context/ServicesContext'
 import { useIsActive } from '@hooks/useIsForeground'
 import { useLayout } from '@hooks/useLayout'
-import type { Detail } from '@stage/contents'
 import type { StageHandle, StagePicture, ViewSize } from '@stage/types'
 import { Waiting } from '../Waiting'
 import { FrameLoop } from './FrameLoop'
@@ -29,6 +28,7 @@ import { createLiveStage } from './liveStage'
 import { pixelRatioFor } from './quality'
 import { StageCanvas } from './StageCanvas'
 import { StageFailure, StageLoading } from './StageStatus'
+import { useDetail } from './useDetail'
 import { useStageContents } from './useStageContents'
 
 interface StageViewProps {
@@ -61,7 +61,7 @@ export function StageView({
   const isActive = useIsActive()
   const live = useMemo(() => createLiveStage((path) => assets.read(path)), [assets])
   const [size, setSize] = useState<ViewSize | null>(null)
-  const [detail, setDetail] = useState<Detail>('full')
+  const { detail, lighten } = useDetail()
   const [attempt, setAttempt] = useState(0)
   const [hasCrashed, setHasCrashed] = useState(false)
   const loadStatus = useStageContents(live, scene, detail, attempt)
@@ -105,12 +105,15 @@ export function StageView({
   return (
     <View style={[styles.view, style]} onLayout={handleLayout} testID="stage-view">
       <ErrorBoundary fallback={null} onError={() => setHasCrashed(true)}>
-        <StageCanvas pixelRatio={pixelRatioFor(detail, PixelRatio.get()) * rootScale}>
+        <StageCanvas
+          detail={detail}
+          pixelRatio={pixelRatioFor(detail, PixelRatio.get()) * rootScale}
+        >
           <FrameLoop
             live={live}
             playing={playing}
             onFrame={isShowing ? () => draw(size) : null}
-            onSlow={() => setDetail('light')}
+            onSlow={lighten}
           />
         </StageCanvas>
       </ErrorBoundary>

@@ -8,10 +8,12 @@ const LIGHT_RESOLUTION = 0.75
 const SLOW_FRAME_MS = 40
 const TRIAL = { ms: 1500, frames: 6 }
 
+/** In a browser that is slow, multisampling is more than half of a frame's work. */
+export const MULTISAMPLES: Record<Detail, boolean> = { full: true, light: false }
+
 export function pixelRatioFor(detail: Detail, devicePixelRatio: number): number {
-  return (
-    Math.min(devicePixelRatio, SHARPEST_PIXEL_RATIO) * (detail === 'light' ? LIGHT_RESOLUTION : 1)
-  )
+  const sharp = Math.min(devicePixelRatio, SHARPEST_PIXEL_RATIO)
+  return detail === 'light' ? Math.max(1, sharp * LIGHT_RESOLUTION) : sharp
 }
 
 /** Feed it the time between frames. It answers true after a spell in which most of them were slow. */

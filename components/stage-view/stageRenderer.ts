@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { setConsoleFunction, WebGLRenderer, type WebGLRendererParameters } from 'three'
+import type { Detail } from '@stage/contents'
 
 /** Fiber makes a deprecated Clock as it opens a canvas, and closes it in a way that expo-gl lacks. */
 const FIBER_WARNINGS = /THREE\.Clock:|WEBGL_lose_context/
@@ -15,14 +16,23 @@ export class StageRenderer extends WebGLRenderer {
 }
 
 export interface StageCanvasProps {
+  detail: Detail
   pixelRatio: number
   children: ReactNode
 }
 
+interface CanvasSettings {
+  flat: true
+  frameloop: 'demand'
+  gl(defaults: { canvas: unknown }): StageRenderer
+}
+
 /** What both platforms ask of fiber's canvas. `flat` turns its tone mapping off. */
-export const CANVAS_SETTINGS = {
-  flat: true,
-  frameloop: 'demand',
-  gl: ({ canvas }: { canvas: unknown }) =>
-    new StageRenderer({ canvas: canvas as WebGLRendererParameters['canvas'], antialias: true }),
-} as const
+export function canvasSettings(antialias: boolean): CanvasSettings {
+  return {
+    flat: true,
+    frameloop: 'demand',
+    gl: ({ canvas }) =>
+      new StageRenderer({ canvas: canvas as WebGLRendererParameters['canvas'], antialias }),
+  }
+}

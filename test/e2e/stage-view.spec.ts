@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import sharp from 'sharp'
 import { button, expect, openNewScene, test } from './support/app'
+import { placeModels } from './support/editor'
 
 test.use({ viewport: { width: 360, height: 640 } })
 
@@ -17,12 +18,39 @@ test('the Editor draws its stage again after the GL context is lost', async ({ p
   await openNewScene(page)
   await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
 
-  const lost = await stageCanvas(page).elementHandle()
+  const lost = await stageCanvas(page).last().elementHandle()
   await lost.evaluate((canvas) =>
     canvas.getContext('webgl2').getExtension('WEBGL_lose_context').loseContext()
   )
   await expect.poll(() => lost.evaluate((canvas) => canvas.isConnected)).toBe(false)
   await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
+})
+
+test('a slow stage goes on in one canvas with no multisampling, and Play opens so', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { requestAnimationFrame } = window
+    window.requestAnimationFrame = (draw) => setTimeout(requestAnimationFrame, 50, draw)
+    window.cancelAnimationFrame = clearTimeout
+  })
+  const multisampling = () =>
+    stageCanvas(page)
+      .filter({ visible: true })
+      .evaluateAll((canvases) =>
+        canvases.map(
+          (canvas) =>
+            canvas.dataset.engine && canvas.getContext('webgl2').getContextAttributes().antialias
+        )
+      )
+  await openNewScene(page)
+  await expect.poll(multisampling).toEqual([false])
+  await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
+
+  await placeModels(page, 'Tavi')
+  await button(page, 'Play').click()
+  await expect(page.locator('canvas[data-engine]')).toHaveCount(2)
+  expect(await multisampling()).toEqual([false])
 })
 
 test.describe('on a device that refuses a GL context', () => {
