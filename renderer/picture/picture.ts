@@ -11,8 +11,8 @@ import { createStage } from '@stage/createStage'
 import { toI420 } from '../encoding/i420'
 import { loadFonts } from './fonts'
 import { createFxaa } from './fxaa'
+import { isSoftwareGl } from './isSoftwareGl'
 import { createOverlays } from './overlays'
-import { bestSmoothing } from './smoothing'
 import { createStagePainter } from './stagePainter'
 
 /** How far into the action the poster is taken. */
@@ -40,8 +40,10 @@ function createRenderer(smoothing: Smoothing): WebGLRenderer {
 export async function openPicture(
   engine: Engine,
   readAsset: ReadAsset,
-  smoothing: Smoothing = bestSmoothing()
+  chosenSmoothing?: Smoothing
 ): Promise<Picture> {
+  const isSoftware = isSoftwareGl()
+  const smoothing = chosenSmoothing ?? (isSoftware ? 'fxaa' : 'multisample')
   const { scene, captions } = engine.take
   const timing = movieTiming(engine.take)
   const stage = createStage(readAsset)
@@ -73,7 +75,9 @@ export async function openPicture(
     const frame = engine.frameAt(ms)
     const view = JSON.stringify(frame.camera)
     const isStill =
-      nextMs !== null && view === JSON.stringify(engine.cameraAt(nextMs, frame.cameraSlot))
+      isSoftware &&
+      nextMs !== null &&
+      view === JSON.stringify(engine.cameraAt(nextMs, frame.cameraSlot))
     stage.show({ frame }, MOVIE_SIZE)
     paintStage(isStill ? view : null)
     return frame
