@@ -63,7 +63,7 @@ export function poseCharacter(
 ): void {
   const grip = gripOf(figure.weaponModelId)
   standIdle(pose, figure, role, grip, timeMs)
-  addGait(pose, figure, grip)
+  addGait(pose, figure, role, grip)
   addFlight(pose, figure, timeMs)
   addSpeech(pose, figure, grip, timeMs)
   addGestures(pose, figure, grip, true, earlierMs)
@@ -72,5 +72,5 @@ export function poseCharacter(
   if (figure.fallen > 0) addFall(pose, figure, timeMs)
   pose.tumble.y += spinOf(figure, earlierMs)
   pose.mouth = Math.max(figure.mouth, pose.mouth * (1 - figure.talk))
-  if (isBlinking(timeMs, figure.seed)) pose.squint = 1
+  if (figure.gestures.length === 0 && isBlinking(timeMs, figure.seed)) pose.squint = 1
 }

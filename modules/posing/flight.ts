@@ -21,12 +21,12 @@ const HOVERING = createPose({
 
 const SOARING = createPose({
   shift: [0, 0.15, -0.1],
-  tumble: [1.05, 0, 0],
+  tumble: [0.98, 0, 0],
   stretch: 0.02,
   chest: [-0.15, -0.15, 0],
-  head: [-0.6, 0.12, 0],
+  head: [-0.76, 0.12, 0],
   cape: [-0.25, 0, 0],
-  leftHand: [0.2, 0.3, 0.24],
+  leftHand: [0.32, 0.26, 0.16],
   rightHand: [-0.26, -0.32, -0.03],
   leftFoot: [0.1, 0.12, -0.1],
   rightFoot: [-0.1, 0, -0.06],

@@ -16,9 +16,11 @@ export interface Pose {
   head: Vec3
   cape: Vec3
   hair: Vec3
-  /** Each fist's place, measured from its shoulder. */
+  /** Each hand's place, measured from its shoulder. */
   leftHand: Vec3
   rightHand: Vec3
+  /** Turns the open left hand: below 0, `x` rolls the palm up; `y` waves; `z` bends it back. */
+  wrist: Vec3
   /** Each sole's place. */
   leftFoot: Vec3
   rightFoot: Vec3
@@ -55,6 +57,7 @@ const AT_EASE: Required<PoseSketch> = {
   hair: [0, 0, 0],
   leftHand: [0.19, -0.34, 0.07],
   rightHand: [-0.19, -0.34, 0.07],
+  wrist: [0, 0, -0.15],
   leftFoot: [0.15, 0, 0],
   rightFoot: [-0.15, 0, 0],
   leftToe: 0,
@@ -99,6 +102,7 @@ export function blendPose(pose: Pose, goal: Pose, share: number, legShare = shar
   blendPart(pose.hair, goal.hair, share)
   blendPart(pose.leftHand, goal.leftHand, share)
   blendPart(pose.rightHand, goal.rightHand, share)
+  blendPart(pose.wrist, goal.wrist, share)
   blendPart(pose.weapon, goal.weapon, share)
   pose.edge = pose.edge * (1 - share) + goal.edge * share
   pose.meet = pose.meet * (1 - share) + goal.meet * share

@@ -6,7 +6,7 @@ import { wave } from './rhythm'
 
 const LEVEL_FLIGHT = createPose()
 /** Seen from the floor a ship would be a thin line, so it tips its back towards the audience. */
-const SHOW_OFF = 0.42
+const SHOW_OFF = 0.54
 
 function addManoeuvre(pose: Pose, { kind, ageMs, variant }: GestureFrame): void {
   const progress = ageMs / GESTURE_MS[kind]

@@ -83,6 +83,10 @@ class Side {
     this.hand.copy(this.fore)
   }
 
+  turnWrist(wrist: Vec3): void {
+    hinge(this.hand, this.fore, this.wrist, wrist)
+  }
+
   /** Rolls the fist about the forearm until it closes round a handle, which lies along `weapon`'s Y. */
   closeFistOn(weapon: Matrix4): void {
     pointing.setFromMatrixColumn(weapon, 1)
@@ -142,6 +146,7 @@ export class Body {
     this.poseWeaponArm(pose, grip)
     if (grip !== 'bare') this.right.closeFistOn(this.weapon)
     this.left.poseArm(this.chest, pose.leftHand)
+    this.left.turnWrist(pose.wrist)
     this.left.poseLeg(this.hips, pose.leftFoot, pose.leftToe)
     this.right.poseLeg(this.hips, pose.rightFoot, pose.rightToe)
   }

@@ -1,5 +1,5 @@
 import { ACTION_SHEETS } from './sheets/actions'
-import { drawCast, drawLineUps, drawSilhouettes } from './sheets/cast'
+import { drawCast, drawFaces, drawLineUps, drawSilhouettes } from './sheets/cast'
 import { drawStories } from './sheets/stories'
 import { drawWorldRings, drawWorlds } from './sheets/worlds'
 import { runPictureJobs } from './studio/darkroom'
@@ -8,6 +8,7 @@ void runPictureJobs({
   worlds: drawWorlds,
   rings: drawWorldRings,
   cast: drawCast,
+  faces: drawFaces,
   silhouettes: drawSilhouettes,
   'line-ups': drawLineUps,
   stories: drawStories,

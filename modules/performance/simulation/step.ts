@@ -74,8 +74,9 @@ export function openingState(scene: Scene): StageState {
 function followThrough(figure: Figure, before: Figure, speaker: Figure | undefined): void {
   figure.turnRate = ease(figure.turnRate, (figure.rotY - before.rotY) / TICK_SECONDS, 0.14)
   figure.climbRate = ease(figure.climbRate, (figure.y - before.y) / TICK_SECONDS, 0.16)
-  figure.wakeX = ease(figure.wakeX, (figure.x - before.x) / TICK_SECONDS, 0.13)
-  figure.wakeZ = ease(figure.wakeZ, (figure.z - before.z) / TICK_SECONDS, 0.13)
+  // From the speed and not the ground covered, or a lunge would start the legs walking.
+  figure.wakeX = ease(figure.wakeX, Math.sin(figure.rotY) * figure.speed, 0.13)
+  figure.wakeZ = ease(figure.wakeZ, Math.cos(figure.rotY) * figure.speed, 0.13)
   figure.talk = approach(figure.talk, Number(figure === speaker), TICK_MS / TALK_EASE_MS)
   const listens = speaker && speaker !== figure && speaker.onstage && !figure.down
   const turn = listens ? turnBetween(figure.rotY, bearing(figure, speaker)) : 0

@@ -2,8 +2,8 @@ import { SWING_CONTACT_MS } from '@config/motion'
 import { type Clip, defineClip } from '../clip'
 import { BRACED, leap, LUNGE } from './footwork'
 
-/** Thrown with the left, since the right may hold a gun. */
-const PUNCH = defineClip(
+/** With the flat of the left hand, since the right may hold a gun. */
+const SHOVE = defineClip(
   [
     170,
     'smooth',
@@ -34,6 +34,7 @@ const PUNCH = defineClip(
       cape: [0.6, 0, 0],
       hair: [-0.3, 0, 0],
       leftHand: [0, 0.1, 0.43],
+      wrist: [0, 0, 1.1],
       rightHand: [-0.26, -0.1, -0.16],
       mouth: 0.9,
     },
@@ -154,4 +155,4 @@ const WINDMILL = defineClip(
   ]
 )
 
-export const UNARMED_SWINGS: readonly Clip[] = [PUNCH, KICK, WINDMILL]
+export const UNARMED_SWINGS: readonly Clip[] = [SHOVE, KICK, WINDMILL]

@@ -85,6 +85,12 @@ describe('a duel', () => {
     expect(attack.direction.angleTo(guard.direction)).toBeGreaterThan(1)
   })
 
+  it('closes the gap in a leap, without starting to walk', () => {
+    const { figure } = at(SWING_CONTACT_MS)
+    expect(figure.x).toBeGreaterThan(at(0).figure.x + 0.2)
+    expect(Math.hypot(figure.wake.x, figure.wake.z)).toBe(0)
+  })
+
   it('winds each of the three swings up differently, away from the blow', () => {
     const windUps = [0, 1000, 2000].map((ms) => lineOf(at(ms + 170), 1).direction)
     windUps.forEach((windUp, swing) => {

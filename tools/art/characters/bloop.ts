@@ -10,7 +10,7 @@ import { fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../
 import { bending, WAIST } from '../rig/skeleton'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
-import { arms, boots, fists, legBand, legs } from './shared/limbs'
+import { arms, boots, hands, legBand, legs } from './shared/limbs'
 
 const SKIN = '#8ee03c'
 const SPOTS = '#2fb878'
@@ -44,8 +44,8 @@ function lunchKit(): Parts {
     glossy(GOLD, bead([0.06, 0.82, -0.49], 0.058)),
     glossy(
       STEEL,
-      rod([0, 0.8, -0.42], [0.5, 1.36, -0.38], 0.03),
-      bead([0, 0, 0], 0.12, [1, 1.4, 0.35]).rotateZ(-0.7).translate(0.57, 1.45, -0.38)
+      rod([0, 0.8, -0.42], [0.52, 1.32, -0.56], 0.03),
+      bead([0, 0, 0], 0.12, [1, 1.4, 0.35]).rotateZ(-0.7).translate(0.6, 1.41, -0.56)
     ),
   ]
 }
@@ -86,7 +86,7 @@ export function blueprint(accent: string): Blueprint {
   return character(FACE, SPROUT_ROOT, [
     on(
       'head',
-      satin(fade(SKIN, 1.2, '#c0f050', 1.9), sculpt(FACE.surface, 1800, 60)),
+      satin(fade(SKIN, 1.2, '#c0f050', 1.9), sculpt(FACE.surface, 1740, 60)),
       paired(
         matte(SPOTS, spots),
         matte(
@@ -106,7 +106,7 @@ export function blueprint(accent: string): Blueprint {
     on(WAIST, tummy()),
     on('chest', lunchKit()),
     arms(SKIN, [0.09, 0.08, 0.065, 0.06]),
-    fists(SKIN),
+    hands(SKIN),
     legs(SKIN, [0.11, 0.11, 0.095, 0.07]),
     on('shin', paired(matte(CREAM, legBand(0.25, 0.11, 0.03)))),
     boots(POT, CREAM, 1.18),

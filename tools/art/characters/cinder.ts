@@ -14,7 +14,7 @@ import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { type Face, litFace } from './shared/face'
 import { onFront } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const ENAMEL = fade('#f05a1c', 0.2, '#ff9430', 1.6)
 const IRON = '#7460b8'
@@ -109,9 +109,9 @@ function boiler(accent: string): Parts {
     on('hips', glossy(GOLD, sculpt(wrap(torso, 0.02, 0.52, 0.6), 110))),
     on('chest', paired(flue)),
     arms(IRON, [0.1, 0.1, 0.09, 0.08]),
-    on('arm', paired(glossy(GOLD, shoulderPlate(0.18).translate(0.03, 0, 0)))),
+    on('chest', paired(glossy(GOLD, shoulderPlate(0.18).translate(0.03, 0, 0)))),
     on('fore', paired(glossy(ENAMEL, armBand(0.5, 0.11, 0.06, 0.135)))),
-    fists(IRON, 1.3),
+    hands(IRON, 1.3),
     legs(IRON, [0.115, 0.115, 0.1, 0.09]),
     on('shin', paired(glossy(GOLD, legBand(0.26, 0.12, 0.03)))),
     boots(ENAMEL, IRON, 1.25),

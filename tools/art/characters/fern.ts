@@ -12,8 +12,8 @@ import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { skirt } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
-import { freckles, nose, ROUND_FACE, skull } from './shared/head'
-import { arms, boots, fists, legs } from './shared/limbs'
+import { freckles, HAIR_CAP, nose, ROUND_FACE, skull } from './shared/head'
+import { arms, boots, hands, legs } from './shared/limbs'
 
 const SKIN = '#68e8d8'
 const BELL = fade('#ff68c0', 1.45, '#ffc0e8', 1.95)
@@ -41,7 +41,7 @@ function jellyBell(): Parts {
       piping(
         times(54, (step) => bellPoint(step / 54, 0)),
         0.036,
-        72
+        54
       )
     ),
     satin(
@@ -93,13 +93,13 @@ function dress(accent: string): Parts {
     on('hips', satin(BELL, sculpt(wrap(torso, 0.025, 0.58, 0.645), 100))),
     skirt({ length: 0.2, flare: 0.18, waist: 0.155 }, PETAL, '#fff0fa'),
     on(
-      bending('hips', 0.1, 'cape', 1.2),
+      bending('hips', 0.1, 'cape', 1.7),
       satin(SKIN, tail),
       paired(satin(BELL, cushion(fluke, 0.025).rotateX(-0.6).translate(0, 0.5, -0.54)))
     ),
     arms(SKIN, [0.055, 0.055, 0.048, 0.046]),
     on('arm', paired(satin(PETAL, bead([0.23, 0.89, 0], 0.088)))),
-    fists(SKIN, 0.82),
+    hands(SKIN, 0.82),
     legs(SKIN, [0.07, 0.072, 0.062, 0.055]),
     boots(BELL, '#fff0fa', 0.88),
   ]
@@ -113,6 +113,7 @@ export function blueprint(accent: string): Blueprint {
       skull(FACE, SKIN, '#ff98d0', 540),
       nose(FACE, '#40c8c8', 0.02),
       freckles(FACE, '#ffffff'),
+      satin(BELL, sculpt(HAIR_CAP, 200)),
       jellyBell()
     ),
     eyes(FACE, '#c060ff', { lashes: true }),

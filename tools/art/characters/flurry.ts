@@ -1,7 +1,7 @@
 import type { BufferGeometry } from 'three'
 import { blend, egg, type Field, grow, intersect } from '../kit/fields'
 import { cushion, gem, piping, rod, rounded, star } from '../kit/ornaments'
-import { type Point, through } from '../kit/points'
+import { type Point, through, times } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
 import { hoop, lathe } from '../kit/shapes'
 import { decal } from '../kit/stickers'
@@ -13,10 +13,12 @@ import { character } from './shared/character'
 import { skirt } from './shared/cloth'
 import { type Face, litFace } from './shared/face'
 import { onFront } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const ARMOUR = fade('#48c4f0', 0.2, '#98ecff', 1.7)
 const SUIT = '#5048b0'
+/** Without it, she would vanish on her own glacier. */
+const BEACON = '#ffc838'
 const SNOW = '#f8fcff'
 const CREST_ROOT: Point = [0, 1.78, 0]
 
@@ -38,7 +40,7 @@ function roofHat(accent: string): Parts {
     through([0.2, 1.52], [0.55, 1.48], [0.57, 1.51], [0.36, 1.62], [0.2, 1.74]),
     28
   )
-  const snowline: Field = (x, y, z) => 1.6 + 0.03 * Math.cos(Math.atan2(x, z) * 7) - y
+  const snowline: Field = (x, y, z) => 1.64 + 0.03 * Math.cos(Math.atan2(x, z) * 7) - y
   const heap: Field = (x, y, z) => (y - 1.9 + Math.hypot(x, z, 0.06) * 0.64) * 0.84
   const drift = intersect(0.04, heap, snowline)
   const icicles = [1, 1.35, 1.7, 2.2, 2.8].map((bearing, index) => {
@@ -46,8 +48,8 @@ function roofHat(accent: string): Parts {
     return rod([x, 1.5, z], [x, index % 2 ? 1.22 : 1.33, z], 0.045, 0.012)
   })
   return [
-    glossy(ARMOUR, roof),
-    satin(SNOW, sculpt(drift, 700, 56), hoop(0.555, 0.03, 28).translate(0, 1.5, 0)),
+    glossy(BEACON, roof),
+    satin(SNOW, sculpt(drift, 620, 56), hoop(0.555, 0.03, 28).translate(0, 1.5, 0)),
     paired(glossy(fade(accent, 1.25, SNOW, 1.5), icicles)),
   ]
 }
@@ -87,7 +89,7 @@ function armour(accent: string): Parts {
     on(WAIST, matte(SUIT, sculpt(TORSOS.slim, 160))),
     on(
       'chest',
-      glossy(ARMOUR, sculpt(breastplate, 220)),
+      glossy(BEACON, sculpt(breastplate, 220)),
       glossy(SNOW, snowflake(0.38, 0.06).translate(0, -0.06, -0.24)),
       glowing(
         accent,
@@ -95,15 +97,15 @@ function armour(accent: string): Parts {
         snowflake(0.2, 0.05).translate(0, -0.06, -0.28)
       )
     ),
-    skirt({ length: 0.2, flare: 0.11, waist: 0.165, parting: 0.25 }, ARMOUR, SNOW),
+    skirt({ length: 0.2, flare: 0.11, waist: 0.165, parting: 0.25 }, BEACON, SNOW),
     on('hips', glossy(SNOW, sculpt(wrap(TORSOS.slim, 0.03, 0.575, 0.635), 110))),
     arms(SUIT, [0.06, 0.06, 0.055, 0.05]),
-    on('arm', paired(glossy(SNOW, shoulderPlate(0.125)))),
+    on('chest', paired(glossy(SNOW, shoulderPlate(0.125)))),
     on('fore', paired(glossy(ARMOUR, armBand(0.49, 0.072, 0.065, 0.095)))),
-    fists(SUIT, 0.95),
+    hands(BEACON, 0.95),
     legs(SUIT, [0.075, 0.08, 0.07, 0.065]),
     on('shin', paired(glossy(SNOW, legBand(0.26, 0.092, 0.03, 0.108)))),
-    boots(ARMOUR, SUIT),
+    boots(BEACON, SNOW),
   ]
 }
 
@@ -123,7 +125,12 @@ export function blueprint(accent: string): Blueprint {
       'hair',
       glowing(
         fade(accent, 1.9, '#ffffff', 2.15),
-        gem([0.065, 0.13, 0.065]).translate(0, 1.98, -0.06)
+        times(6, (arm) =>
+          gem([0.036, 0.1, 0.036])
+            .translate(0, 0.1, 0)
+            .rotateZ((arm * Math.PI) / 3)
+            .translate(0, 2.02, -0.06)
+        )
       )
     ),
     armour(accent),

@@ -10,7 +10,7 @@ import { fleece, fluff } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { onFront, skull } from './shared/head'
-import { arms, boots, fists, legs } from './shared/limbs'
+import { arms, boots, hands, legs } from './shared/limbs'
 
 const WOOL = fade('#f0d8ff', 0.2, '#fff8ec', 1.1)
 const SKIN = '#7c9cff'
@@ -61,7 +61,7 @@ function body(accent: string): Parts {
       'fore',
       paired(matte(WOOL, sculpt(fleece([0.46, 0.89, 0], [0.06, 0.09, 0.09], 11, 0.078), 280, 36)))
     ),
-    fists(SKIN, 1.5),
+    hands(SKIN, 1.5),
     legs(WOOL, [0.13, 0.13, 0.125, 0.11]),
     on(
       'shin',

@@ -12,7 +12,7 @@ import { fleece, TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, mouth } from './shared/face'
 import { eyeglass, haircut, nose, ROUND_FACE, skull } from './shared/head'
-import { armBand, arms, boots, fists, legs } from './shared/limbs'
+import { armBand, arms, boots, hands, legs } from './shared/limbs'
 
 const JACKET = '#ff86b0'
 const SKIN = '#a8643c'
@@ -66,7 +66,7 @@ function outfit(accent: string): Parts {
     on('chest', matte(CREAM, sculpt(collar, 240)), rocket(accent)),
     arms(JACKET, [0.09, 0.095, 0.08, 0.078, 0.06]),
     on('fore', paired(matte(CREAM, armBand(0.515, 0.092, 0.035)))),
-    fists(SKIN, 0.92),
+    hands(SKIN, 0.92),
     legs(PLUM, [0.11, 0.115, 0.105, 0.085]),
     boots(JACKET, CREAM),
   ]

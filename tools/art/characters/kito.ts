@@ -12,7 +12,7 @@ import { character } from './shared/character'
 import { cape, skirt } from './shared/cloth'
 import { brows, eyes, mouth } from './shared/face'
 import { ears, HAIR_CAP, haircut, headband, nose, ROUND_FACE, skull } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const PLATE = fade('#ffb028', 0.2, '#ffd860', 1.6)
 const TABARD = '#fffaf0'
@@ -49,9 +49,9 @@ function armour(accent: string): Parts {
     skirt({ length: 0.2, flare: 0.07, waist: 0.21, parting: 0.2 }, TABARD, PLATE),
     cape({ length: 0.66, flare: 0.26 }, fade('#ffb040', 0.3, SUNRISE, 0.9), SUNRISE),
     arms(STEEL, [0.075, 0.075, 0.068, 0.06]),
-    on('arm', paired(glossy(PLATE, shoulderPlate(0.145)))),
+    on('chest', paired(glossy(PLATE, shoulderPlate(0.145)))),
     on('fore', paired(glossy(PLATE, armBand(0.495, 0.08, 0.06, 0.102)))),
-    fists(TABARD),
+    hands(TABARD),
     legs(STEEL, [0.09, 0.092, 0.085, 0.07]),
     on('shin', paired(glossy(PLATE, legBand(0.27, 0.092, 0.04, 0.11)))),
     boots(PLATE, SUNRISE),

@@ -1,5 +1,6 @@
+import type { BufferGeometry } from 'three'
 import { blend, egg, grow, strand } from '../kit/fields'
-import { cushion, gem, piping, rounded, star } from '../kit/ornaments'
+import { band, cushion, gem, piping, rounded, star } from '../kit/ornaments'
 import { type Point, through } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
 import { sweep } from '../kit/shapes'
@@ -7,13 +8,13 @@ import { decal, stroke } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
 import { GOLD } from '../rig/palette'
 import { bright, fade, glossy, glowing, matte, on, paired, type Parts, satin } from '../rig/parts'
-import { CLOAK, WAIST } from '../rig/skeleton'
+import { bending, CLOAK, WAIST } from '../rig/skeleton'
 import { wrap } from './shared/body'
 import { character } from './shared/character'
 import { cape, capePoint, skirt } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { nose, openFronted, skull } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs } from './shared/limbs'
 
 const ROBE = '#a05cff'
 const ROSE = '#ff5aa5'
@@ -50,8 +51,8 @@ function mask(): Parts {
   return [
     skull({ ...FACE, surface: SKULL }, PORCELAIN, '#ffa8c8', 440),
     paired(
-      satin('#6c34d0', decal(FACE.surface, wing, -0.002, 3)),
-      bright(GOLD, stroke(FACE.surface, edge, [0.008], 0.002, 20))
+      satin(GOLD, decal(FACE.surface, wing, -0.002, 3)),
+      satin('#e08828', stroke(FACE.surface, edge, [0.006], 0.002, 20))
     ),
     glossy(ROSE, decal(FACE.surface, lips, 0.002)),
     nose(FACE, '#ffd8e0', 0.022),
@@ -64,32 +65,37 @@ function hood(): Parts {
     [0.2, 0.12, 0.015]
   )
   const cowl = blend(0.14, egg([0, 1.36, -0.01], [0.385, 0.385, 0.37]), peak)
-  const { shell, edge } = openFronted(cowl, { y: 1.32, halfSize: [0.295, 0.265] }, 760)
+  const { shell, edge } = openFronted(cowl, { y: 1.32, halfSize: [0.295, 0.265] }, 680)
   return [satin(fade('#8444ec', 1.1, '#bc84ff', 1.75), shell), satin(ROSE, piping(edge, 0.034, 36))]
 }
 
-/** A crescent moon on its back, cradling the best star of her collection. */
+/** A tall crown, whose prongs hold the best stars of her collection. */
 function crown(accent: string): Parts {
-  const moon = through(
-    [-0.27, 2.2, 0],
-    [-0.39, 1.98, 0],
-    [-0.25, 1.8, 0],
-    [0, 1.75, 0],
-    [0.25, 1.8, 0],
-    [0.39, 1.98, 0],
-    [0.27, 2.2, 0]
-  )
+  const prong = (x: number, y: number): BufferGeometry =>
+    sweep(
+      through([x * 0.3, 1.68, 0.04], [x * 0.55, 1.86, 0.04], [x, y, 0.04]),
+      [0.1, 0.055, 0.016],
+      6,
+      8
+    )
+  const jewel = (x: number, y: number, radius: number): BufferGeometry =>
+    cushion(star([0, 0], radius), radius * 0.4)
+      .rotateZ(-x)
+      .translate(x, y, 0.04)
+  const gilt = fade('#ffb030', 1.7, '#ffe9a0', 2.1)
   return [
     on(
       'head',
-      glossy(
-        fade('#ffb030', 1.7, '#ffe9a0', 2.15),
-        sweep(moon, [0.004, 0.06, 0.09, 0.1, 0.09, 0.06, 0.004], 30, 8)
-      ),
+      glossy(gilt, band(0.21, 0.055, 0.25).translate(0, 1.72, 0.02)),
       glossy(GOLD, gem([0.07, 0.1, 0.05]).rotateX(-0.5).translate(0, 1.62, 0.29)),
       glowing(accent, gem([0.04, 0.058, 0.04]).rotateX(-0.5).translate(0, 1.632, 0.315))
     ),
-    on('hair', glowing(fade(accent, 1.9, '#ffd0ea', 2.2), cushion(star([0, 2.04], 0.17), 0.06))),
+    on(
+      bending('head', 1.78, 'hair', 2.3),
+      glossy(gilt, prong(0, 2.08), paired(prong(0.38, 1.99))),
+      glowing(fade(accent, 2, '#ffd0ea', 2.3), jewel(0, 2.15, 0.17)),
+      glowing('#fff0b0', paired(jewel(0.4, 2.02, 0.12)))
+    ),
   ]
 }
 
@@ -135,14 +141,14 @@ function gown(accent: string): Parts {
     skirt({ length: 0.42, flare: 0.19, waist: 0.19, parting: 0.5 }, ROBE, GOLD),
     arms(ROBE, [0.07, 0.075, 0.065, 0.06]),
     on('fore', paired(satin(ROSE, armBand(0.49, 0.078, 0.06, 0.115)))),
-    fists(PORCELAIN),
+    hands(PORCELAIN),
     legs('#f0d0ff', [0.08, 0.085, 0.075, 0.07]),
     on('shin', paired(glossy(GOLD, legBand(0.26, 0.09, 0.025)))),
     boots('#8444ec', ROSE),
   ]
 }
 
-/** A hooded queen in a golden ball mask, crowned with a moon and a stolen star. */
+/** A hooded queen in a golden ball mask, crowned with stolen stars. */
 export function blueprint(accent: string): Blueprint {
   return character(FACE, CROWN_BASE, [
     on('head', mask(), hood()),

@@ -1,18 +1,30 @@
 import { blend, egg } from '../kit/fields'
 import { aim, bead, rod } from '../kit/ornaments'
+import { mix } from '../kit/paint'
 import { type Point, through, times } from '../kit/points'
 import { sculpt } from '../kit/sculpt'
 import { hoop, lathe, sweep } from '../kit/shapes'
 import { stroke } from '../kit/stickers'
 import type { Blueprint } from '../rig/blueprint'
 import { CREAM, GOLD } from '../rig/palette'
-import { fade, glossy, glowing, matte, moved, on, paired, type Parts, satin } from '../rig/parts'
+import {
+  bright,
+  fade,
+  glossy,
+  glowing,
+  matte,
+  moved,
+  on,
+  paired,
+  type Parts,
+  satin,
+} from '../rig/parts'
 import { bending, WAIST } from '../rig/skeleton'
 import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { nose, skull } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const ARMOUR = fade('#88c038', 0.2, '#b0dc50', 1)
 const SKIN = '#ffd890'
@@ -32,7 +44,7 @@ const FACE: Face = {
 
 function kettleHelmet(): Parts {
   const profile = through(
-    [0.28, 0],
+    [0.15, 0.02],
     [0.42, -0.03],
     [0.43, 0],
     [0.33, 0.05],
@@ -41,7 +53,7 @@ function kettleHelmet(): Parts {
     [0, 0.27]
   )
   return moved(
-    (part) => part.rotateX(-0.2).rotateZ(0.1).translate(0, 1.46, 0.01),
+    (part) => part.rotateX(-0.2).rotateZ(0.1).translate(0, 1.47, 0.02),
     glossy(ARMOUR, lathe(profile, 28)),
     glossy(GOLD, hoop(0.325, 0.026, 28).translate(0, 0.065, 0))
   )
@@ -52,8 +64,8 @@ function toadstool(accent: string, foot: Point, lean: number, size: number): Par
   return moved(
     (part) => aim(part.scale(size, size, size), foot, [lean, 1, 0]),
     matte(CREAM, rod([0, 0, 0], [0, 0.2, 0], 0.045, 0.032)),
-    glowing(
-      fade('#78d838', 0.16, accent, 0.26),
+    bright(
+      fade('#60c830', 0.16, accent, 0.28),
       lathe(through([0, 0.19], [0.16, 0.17], [0.14, 0.25], [0.07, 0.31], [0, 0.32]), 16)
     )
   )
@@ -89,7 +101,7 @@ function armour(accent: string): Parts {
     on(
       WAIST,
       glossy(ARMOUR, sculpt(torso, 340)),
-      glowing(accent, stroke(torso, moon, [0.002, 0.026, 0.026, 0.002], 0.008))
+      glowing(mix(accent, '#ffffff', 0.6), stroke(torso, moon, [0.002, 0.026, 0.026, 0.002], 0.008))
     ),
     on(
       'hips',
@@ -98,9 +110,9 @@ function armour(accent: string): Parts {
     ),
     on('chest', snailShell()),
     arms(SKIN, [0.09, 0.088, 0.08, 0.07]),
-    on('arm', paired(glossy(SHELL, shoulderPlate(0.16)))),
+    on('chest', paired(glossy(SHELL, shoulderPlate(0.16)))),
     on('fore', paired(glossy(ARMOUR, armBand(0.5, 0.095, 0.055, 0.11)))),
-    fists(SKIN, 1.12),
+    hands(SKIN, 1.12),
     legs(SKIN, [0.11, 0.11, 0.1, 0.08]),
     on('shin', paired(glossy(SHELL, legBand(0.26, 0.115, 0.03)))),
     boots(ARMOUR, CREAM, 1.2),
@@ -116,8 +128,8 @@ export function blueprint(accent: string): Blueprint {
     mouth(FACE, { width: 0.07, depth: 0.065, smile: 0.014 }),
     on(
       bending('head', 1.62, 'hair', 1.85),
-      toadstool(accent, [0.1, 1.68, -0.02], 0.35, 1.2),
-      toadstool(accent, [-0.19, 1.63, 0.02], -0.7, 0.75)
+      toadstool(accent, [0.1, 1.7, -0.02], 0.35, 1.2),
+      toadstool(accent, [-0.19, 1.66, 0.02], -0.7, 0.75)
     ),
     armour(accent),
   ])

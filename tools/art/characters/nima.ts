@@ -12,7 +12,7 @@ import { fluff, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { nose, openFronted, ROUND_FACE, skull } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs } from './shared/limbs'
 
 const PARKA = fade('#18b870', 0.3, '#48dc90', 1.7)
 const BERRY = '#ff5880'
@@ -95,7 +95,7 @@ function parka(accent: string): Parts {
     ),
     arms(PARKA, [0.085, 0.088, 0.076, 0.078, 0.06]),
     on('fore', paired(matte(FUR, armBand(0.51, 0.1, 0.04)))),
-    fists(BERRY),
+    hands(BERRY),
     legs(HAIR, [0.09, 0.09, 0.08, 0.07]),
     on('shin', paired(matte(FUR, legBand(0.245, 0.108, 0.04, 0.112)))),
     boots(BERRY, FUR),

@@ -22,7 +22,7 @@ import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, mouth } from './shared/face'
 import { ears, HAIR_CAP, headband, lens, nose, ROUND_FACE, skull } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs } from './shared/limbs'
 import { scarf } from './shared/scarf'
 
 const SUIT = '#2fa0ff'
@@ -93,7 +93,7 @@ function flightSuit(accent: string): Parts {
     ),
     arms(SUIT, [0.068, 0.068, 0.056, 0.058, 0.05]),
     on('fore', paired(matte(CREAM, armBand(0.52, 0.072, 0.03)))),
-    fists('#f04a48', 0.92),
+    hands('#f04a48', 0.92),
     legs(SUIT, [0.072, 0.08, 0.066, 0.06]),
     on('shin', paired(matte(CREAM, legBand(0.26, 0.09, 0.028, 0.1)))),
     boots('#f04a48', CREAM),

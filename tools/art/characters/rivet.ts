@@ -12,7 +12,7 @@ import { wrap } from './shared/body'
 import { character } from './shared/character'
 import { type Face, litFace } from './shared/face'
 import { onFront } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs } from './shared/limbs'
 
 const PAINTWORK = fade('#10bca8', 0.2, '#48e8c8', 1.6)
 const APRON = '#ff8030'
@@ -76,10 +76,10 @@ function brightIdea(accent: string): Parts {
 function toolbox(): Parts {
   const jaws = subtract(
     0.02,
-    egg([-0.42, 1.78, -0.36], [0.15, 0.15, 0.055]),
-    capsule([-0.43, 1.8, -0.36], [-0.5, 2, -0.36], 0.07)
+    egg([-0.6, 1.72, -0.6], [0.15, 0.15, 0.055]),
+    capsule([-0.61, 1.74, -0.6], [-0.72, 1.94, -0.6], 0.07)
   )
-  const spanner = blend(0.04, capsule([-0.1, 0.85, -0.32], [-0.39, 1.67, -0.36], 0.042), jaws)
+  const spanner = blend(0.04, capsule([-0.14, 0.85, -0.36], [-0.54, 1.61, -0.6], 0.042), jaws)
   return [
     glossy(RED, sculpt(box([0, 0.76, -0.3], [0.23, 0.16, 0.11], 0.04), 120)),
     glossy(GOLD, sculpt(box([0, 0.8, -0.41], [0.05, 0.045, 0.025], 0.02), 50)),
@@ -105,7 +105,7 @@ function chassis(accent: string): Parts {
     arms(STEEL, [0.05]),
     on('arm', paired(glossy(APRON, bead([0.26, 0.89, 0], 0.095)))),
     on('fore', paired(glossy(PAINTWORK, armBand(0.49, 0.09, 0.075, 0.125)))),
-    fists(APRON, 1.25),
+    hands(APRON, 1.25),
     legs(STEEL, [0.055]),
     on('shin', paired(glossy(APRON, legBand(0.28, 0.115, 0.04, 0.095)))),
     boots(PAINTWORK, NAVY, 1.25),

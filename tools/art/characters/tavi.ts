@@ -12,7 +12,7 @@ import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, mouth } from './shared/face'
 import { HAIR_CAP, nose, ROUND_FACE, skull } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs } from './shared/limbs'
 import { scarf } from './shared/scarf'
 
 const JACKET = '#ffb422'
@@ -60,13 +60,9 @@ function hair(accent: string): Parts {
     0.012,
     strand(tail, [0.05, 0.09, 0.125, 0.085, 0.012], 14),
     strand(
-      through([0.05, 1.74, -0.17], [0.13, 1.94, -0.22], [0.32, 1.98, -0.27], [0.5, 1.9, -0.3]),
-      [0.05, 0.08, 0.065, 0.012],
+      through([0.05, 1.74, -0.17], [0.14, 1.95, -0.22], [0.36, 1.94, -0.3], [0.56, 1.68, -0.36]),
+      [0.05, 0.11, 0.1, 0.014],
       10
-    ),
-    strand(
-      through([0.04, 1.74, -0.17], [0.02, 1.93, -0.2], [-0.12, 2.02, -0.24]),
-      [0.05, 0.06, 0.012]
     )
   )
   return [
@@ -121,7 +117,7 @@ function outfit(accent: string): Parts {
     ),
     arms(JACKET, [0.085, 0.092, 0.076, 0.08, 0.06]),
     on('fore', paired(matte(CREAM, armBand(0.515, 0.092, 0.035)))),
-    fists('#b8643f'),
+    hands('#b8643f'),
     legs(TROUSERS, [0.095, 0.105, 0.098, 0.07]),
     on('shin', paired(matte(JACKET, legBand(0.25, 0.096, 0.032, 0.108)))),
     boots(LEATHER, CREAM),

@@ -11,7 +11,7 @@ import { character } from './shared/character'
 import { bowTie } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { eyeglass, nose, onFront } from './shared/head'
-import { armBand, arms, boots, fists, legs } from './shared/limbs'
+import { armBand, arms, boots, hands, legs } from './shared/limbs'
 
 const ENAMEL = fade('#7890ff', 0.5, '#90acff', 1.6)
 const CHERRY = '#f84858'
@@ -96,7 +96,7 @@ function clockwork(accent: string): Parts {
     arms(STEEL, [0.04]),
     on('arm', paired(glossy(CHERRY, bead([0.22, 0.89, 0], 0.075)))),
     on('fore', paired(glossy(GOLD, armBand(0.5, 0.06, 0.05, 0.085)))),
-    fists('#fff6e0', 0.92),
+    hands('#fff6e0', 0.92),
     legs(STEEL, [0.042]),
     on('shin', paired(glossy(CHERRY, bead([0.115, 0.31, 0], 0.068)))),
     boots(GOLD, CHERRY),

@@ -13,7 +13,7 @@ import { character } from './shared/character'
 import { bowTie } from './shared/cloth'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { skull } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const VELVET = '#d82898'
 const COAT = fade(VELVET, 0.2, '#ff58b8', 1)
@@ -125,9 +125,9 @@ function tailcoat(): Parts {
       paired(satin(COAT, cushion(tail, 0.025).rotateX(0.3).translate(0, 0.02, -0.33)))
     ),
     arms(COAT, [0.07, 0.07, 0.055, 0.055, 0.05]),
-    on('arm', paired(glossy(GOLD, shoulderPlate(0.1).translate(-0.03, 0.01, 0)))),
+    on('chest', paired(glossy(GOLD, shoulderPlate(0.1).translate(-0.03, 0.01, 0)))),
     on('fore', paired(satin(MINT, armBand(0.51, 0.065, 0.04, 0.095)))),
-    fists('#ffffff', 0.95),
+    hands('#ffffff', 0.95),
     legs(TROUSERS, [0.07, 0.07, 0.058, 0.058]),
     on('shin', paired(matte(CREAM, legBand(0.25, 0.088, 0.035, 0.078)))),
     boots(COAT, CREAM, 0.95),

@@ -11,7 +11,7 @@ import { TORSOS, wrap } from './shared/body'
 import { character } from './shared/character'
 import { brows, eyes, type Face, mouth } from './shared/face'
 import { freckles, nose, openFronted, ROUND_FACE, skull } from './shared/head'
-import { armBand, arms, boots, fists, legBand, legs, shoulderPlate } from './shared/limbs'
+import { armBand, arms, boots, hands, legBand, legs, shoulderPlate } from './shared/limbs'
 
 const ARMOUR = fade('#e8343f', 0.2, '#ff6a4a', 1.7)
 const HORN_BASE: Point = [0, 1.7, 0.1]
@@ -75,9 +75,9 @@ function armour(accent: string): Parts {
       glowing(accent, bead([0, 0.6, 0.19], 0.04, [1, 1, 0.5]))
     ),
     arms(NAVY, [0.07, 0.07, 0.065, 0.06]),
-    on('arm', paired(glossy(CREAM, shoulderPlate(0.15)))),
+    on('chest', paired(glossy(CREAM, shoulderPlate(0.15)))),
     on('fore', paired(glossy(ARMOUR, armBand(0.485, 0.088, 0.07, 0.108)))),
-    fists(CREAM),
+    hands(CREAM),
     legs(NAVY, [0.1, 0.1, 0.09, 0.08]),
     on('leg', paired(glossy(ARMOUR, legBand(0.455, 0.112, 0.065, 0.126)))),
     on('shin', paired(glossy(CREAM, bead([0.12, 0.3, 0.07], 0.08, [1.1, 1, 0.7])))),

@@ -19,7 +19,8 @@ const FLAT_WING = symmetric(
     10
   )
 )
-const WINGS: Field = (x, y, z) => FLAT_WING(x, (y - wingHeight(x)) * 4.5, z) * 0.28
+const WINGS: Field = (x, y, z) =>
+  FLAT_WING(x, (y - wingHeight(x)) * (4.5 - Math.min(1.6, Math.abs(x)) ** 2), z) * 0.28
 const HULL = blend(0.15, WINGS, egg([0, 0, 0.25], [0.48, 0.25, 0.8]))
 
 function wingHeight(x: number): number {

@@ -4,7 +4,7 @@ import { WORLDS } from '@config/catalog/worlds'
 import type { ModelKind } from '@config/types/content'
 import type { FigureFrame } from '@config/types/frame'
 import { grid, photographAll, type PictureJob, savePicture } from '../studio/darkroom'
-import { camera, figure, still } from '../studio/posed'
+import { camera, figure, still, WAVING } from '../studio/posed'
 
 const idsOf = (kind: ModelKind): string[] =>
   MODELS.all.filter((model) => model.kind === kind).map(({ id }) => id)
@@ -42,6 +42,17 @@ export const drawSilhouettes: PictureJob = async (photograph) => {
     pictures.map((picture) => sharp(picture).linear(0, 0).toBuffer())
   )
   await savePicture('out/sheets/silhouettes.png', grid(shapes, 8, '#ffffff'))
+}
+
+export const drawFaces: PictureJob = async (photograph) => {
+  const view = camera([0.08, 1.5, 4.5], [0.08, 1.4, 0], 22)
+  const shots = CHARACTERS.map((id) => ({
+    width: 360,
+    height: 400,
+    cutOut: true,
+    frame: still([figure(id, { ...WAVING, scale: 1, rotY: -0.3 })], view),
+  }))
+  await savePicture('out/sheets/faces.jpg', grid(await photographAll(photograph, shots), 6))
 }
 
 /** The whole cast in a line in each world, to show that nobody sinks into a background. */

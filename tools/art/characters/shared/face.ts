@@ -130,14 +130,18 @@ export function mouth(
   const opening = oval([0, 0.004], [width * 0.92, depth]).map(([x, y]) =>
     curled([x, Math.min(y, 0.004)])
   )
+  const tooth = depth * 0.16
   const tongue = oval(curled([0, -depth * 0.62]), [width * 0.45, depth * 0.24], { corners: 10 })
   return [
     on('head', matte(line, stroke(surface, across(1, 0), [0.004, 0.01, 0.004], 0.004))),
     on(
       'mouth',
-      matte(MOUTH_RED, decal(surface, opening, 0.008, 2)),
+      matte(MOUTH_RED, decal(surface, opening, 0.008, Math.ceil(depth / 0.04))),
       bright('#ff7080', decal(surface, tongue, 0.013)),
-      bright('#ffffff', stroke(surface, across(0.68, -0.009), [0.007, 0.011, 0.007], 0.013, 4))
+      bright(
+        '#ffffff',
+        stroke(surface, across(0.68, 0.002 - tooth), [tooth * 0.65, tooth, tooth * 0.65], 0.013, 4)
+      )
     ),
   ]
 }

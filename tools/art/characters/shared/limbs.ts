@@ -1,6 +1,7 @@
 import type { BufferGeometry } from 'three'
 import { BODY_PIVOTS } from '@config/skeleton'
 import { blend, box, capsule, egg, intersect, slab } from '../../kit/fields'
+import { mirror } from '../../kit/geometry'
 import { aim, band } from '../../kit/ornaments'
 import type { Paint } from '../../kit/paint'
 import { type FlatPoint, type Point, through, times, valueAlong } from '../../kit/points'
@@ -18,6 +19,20 @@ const FIST = blend(
   box([0.625, ARM_Y, 0], [0.075, 0.066, 0.076], 0.055),
   capsule([0.59, 0.87, 0.06], [0.64, 0.84, 0.085], 0.033),
   ...[-0.048, 0, 0.048].map((z) => capsule([0.68, 0.905, z], [0.675, 0.85, z], 0.03))
+)
+
+const OPEN_HAND = blend(
+  0.014,
+  egg([0.61, ARM_Y, 0], [0.082, 0.052, 0.078]),
+  capsule([0.59, 0.88, 0.04], [0.62, 0.865, 0.128], 0.034, 0.029),
+  ...[-1, 0, 1].map((finger) =>
+    capsule(
+      [0.65, ARM_Y, finger * 0.04],
+      [0.755 - Math.abs(finger) * 0.018, 0.872, finger * 0.074],
+      0.03,
+      0.028
+    )
+  )
 )
 
 const BOOT = intersect(
@@ -56,17 +71,20 @@ export function legs(colour: Paint, radii: number[]): Parts {
   )
 }
 
-export function fists(colour: Paint, size = 1): Parts {
-  const fist = scaleAbout(sculpt(FIST, 170, 36), [0.58, ARM_Y, 0], [size, size, size])
-  return on('hand', paired(satin(colour, fist)))
+/** The left hand is open, to wave and talk with. The right is closed, to hold a weapon. */
+export function hands(colour: Paint, size = 1): Parts {
+  const [open, fist] = [sculpt(OPEN_HAND, 250), sculpt(FIST, 140, 36)].map((shape) =>
+    scaleAbout(shape, [0.58, ARM_Y, 0], [size, size, size])
+  )
+  return on('hand', satin(colour, open, mirror(fist)))
 }
 
 export function boots(colour: Paint, soleColour: Paint, size = 1): Parts {
   const sized = (shape: BufferGeometry): BufferGeometry =>
     scaleAbout(shape, [0.09, 0, 0], [size, 1, size])
   return [
-    on(ANKLE, paired(satin(colour, sized(sculpt(BOOT, 160, 36))))),
-    on('foot', paired(matte(soleColour, sized(sculpt(SOLE, 80, 36))))),
+    on(ANKLE, paired(satin(colour, sized(sculpt(BOOT, 146, 36))))),
+    on('foot', paired(matte(soleColour, sized(sculpt(SOLE, 64, 36))))),
   ]
 }
 
@@ -88,6 +106,10 @@ export function legBand(
   return band(radius, halfLength, topRadius).translate(LEG_X, y, 0)
 }
 
+/** Wear it on the chest: on the arm, it would roll into the armpit when the hand is raised. */
 export function shoulderPlate(radius: number): BufferGeometry {
-  return sculpt(wrap(egg([0.29, 0.9, 0], [radius, radius * 0.9, radius]), 0, 0.87, 2), 130, 36)
+  const dome = wrap(egg([0.05, 0.02, 0], [radius, radius * 0.8, radius]), 0, -0.01, 2)
+  return sculpt(dome, 130, 36)
+    .rotateZ(-0.6)
+    .translate(...BODY_PIVOTS.arm)
 }
