@@ -2,9 +2,9 @@ import Footprints from 'lucide-react-native/icons/footprints'
 import Rocket from 'lucide-react-native/icons/rocket'
 import Sword from 'lucide-react-native/icons/sword'
 import Zap from 'lucide-react-native/icons/zap'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { type Action, ACTIONS } from '@config/types/content'
 import { SPACE } from '@constants/theme'
 import { Tumble } from './Tumble'
@@ -21,23 +21,14 @@ export const ACTION_ICONS: Record<Action, IconShape> = {
 
 interface ActionDiscsProps {
   onAction(action: Action): void
-  size?: number
+  size: number
   disabled?: boolean
-  style?: StyleProp<ViewStyle>
-  /** Further discs, after the five. */
-  children?: ReactNode
 }
 
-export function ActionDiscs({
-  onAction,
-  size = 64,
-  disabled,
-  style,
-  children,
-}: ActionDiscsProps): ReactElement {
+export function ActionDiscs({ onAction, size, disabled }: ActionDiscsProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {ACTIONS.map((action) => (
         <Disc
           key={action}
@@ -51,7 +42,6 @@ export function ActionDiscs({
           onPress={() => onAction(action)}
         />
       ))}
-      {children}
     </View>
   )
 }

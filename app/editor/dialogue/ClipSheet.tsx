@@ -4,13 +4,13 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@components/ui/Button'
+import { Columns } from '@components/ui/Columns'
 import { Face } from '@components/ui/Face'
 import { Field } from '@components/ui/Field'
 import { Sheet } from '@components/ui/Sheet'
 import { TEXT_LIMITS } from '@config/limits'
 import type { Placement, Scene, VoiceClip, VoiceFilter } from '@config/types/scene'
 import { SPACE } from '@constants/theme'
-import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch } from '@hooks/useStore'
 import { changeClip, removeClip, voiceLine } from '@modules/scene/dialogue'
 import { editScene } from '@state/workflows/editing'
@@ -53,7 +53,6 @@ interface ClipSheetProps {
 export function ClipSheet({ clip, speaker, onClose }: ClipSheetProps): ReactElement {
   const { t } = useTranslation()
   const { scene } = useEditor()
-  const { isLandscape } = useLayout()
   const dispatch = useAppDispatch()
   const lines = useLines()
   const line = voiceLine(clip.id)
@@ -82,11 +81,9 @@ export function ClipSheet({ clip, speaker, onClose }: ClipSheetProps): ReactElem
       leading={<Face modelId={speaker.modelId} size={50} />}
       onClose={onClose}
     >
-      <View style={[styles.parts, isLandscape && styles.columns]}>
-        <View style={isLandscape && styles.share}>
-          <VoiceChips value={clip.filter} onChange={handleVoice} />
-        </View>
-        <View style={[styles.parts, isLandscape && styles.share]}>
+      <Columns>
+        <VoiceChips value={clip.filter} onChange={handleVoice} />
+        <View style={styles.parts}>
           <CaptionField saved={clip.caption} onChange={handleCaption} />
           <View style={styles.actions}>
             <PreviewButton
@@ -112,14 +109,13 @@ export function ClipSheet({ clip, speaker, onClose }: ClipSheetProps): ReactElem
             />
           </View>
         </View>
-      </View>
+      </Columns>
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
   parts: { gap: SPACE.l },
-  columns: { flexDirection: 'row' },
   actions: { flexDirection: 'row', gap: SPACE.s },
   share: { flex: 1 },
 })

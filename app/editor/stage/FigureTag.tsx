@@ -51,13 +51,10 @@ export function FigureTag({ member: { mark, weaponModelId } }: FigureTagProps): 
         onPress={() => select(mark.id)}
         style={styles.tag}
       >
-        {(isLocked || mark.startsOffstage) && (
-          <IconTile
-            icon={isLocked ? Lock : Clock}
-            tone={isLocked ? 'brass' : 'blue'}
-            size={24}
-            round
-          />
+        {isLocked ? (
+          <IconTile icon={Lock} tone="brass" size={24} round />
+        ) : (
+          mark.startsOffstage && <IconTile icon={Clock} tone="blue" size={24} round />
         )}
       </Press>
     </Pinned>
