@@ -44,7 +44,8 @@ test('a duel is built in three passes, mended in a fourth, and cut again', async
   }
   await performAt(page, 1, choice(page, 'Camera 2'))
 
-  await choice(page, 'Morva').click()
+  await page.getByRole('slider', { name: 'Timeline' }).press('PageUp')
+  await expect(choice(page, 'Morva')).toBeChecked()
   await performAt(page, 2, button(page, 'Fire'))
   await performAt(page, 2, choice(page, 'Camera 3'))
   await page.getByTestId('timeline-row').last().getByTestId('timeline-block').nth(1).click()
