@@ -2,7 +2,7 @@ import type { Settings } from '@config/types/settings'
 import { clamp } from '@modules/math/scalar'
 
 export const GATE_TRIES = 3
-export const GATE_LOCK_MS = 60_000
+const GATE_LOCK_MS = 60_000
 
 export interface Question {
   left: number

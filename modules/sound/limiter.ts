@@ -1,5 +1,5 @@
 /** Leaves room for the overshoot of AAC. */
-export const CEILING = 0.89
+const CEILING = 0.89
 
 const ATTACK_SECONDS = 0.004
 const RELEASE_SECONDS = 0.15

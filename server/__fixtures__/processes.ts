@@ -4,7 +4,7 @@ import { type AddressInfo, createServer } from 'node:net'
 import path from 'node:path'
 import { setTimeout as pause } from 'node:timers/promises'
 
-export const ROOT = path.join(__dirname, '../..')
+const ROOT = path.join(__dirname, '../..')
 
 export interface Script {
   child: ChildProcess

@@ -10,7 +10,7 @@ import { createMemorySpeaker } from './memorySpeaker'
 
 const ASSETS = path.join(__dirname, '../../assets')
 
-export function createMemorySystem(languages = ['en']) {
+function createMemorySystem(languages = ['en']) {
   const listeners = new Set()
   const vibrations = []
   let isOnline = true

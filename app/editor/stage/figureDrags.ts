@@ -20,7 +20,7 @@ const changing = (id: string, change: MarkChange): Draft => ({
 })
 
 /** Where `anchor` would be in the view if it moved with the finger, so that nothing jumps. */
-export function carried(
+function carried(
   view: StageQueries,
   anchor: Vec3,
   origin: ViewPoint
