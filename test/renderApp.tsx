@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { createApp } from '@app/createApp'
 import { createStore } from '@state/store'
@@ -23,7 +23,7 @@ export async function renderApp({ prepare = undefined, ...overrides } = {}) {
   }
   const store = createStore(services)
   const App = createApp(services, store)
-  render(<App />)
+  await renderAsync(<App />)
   await screen.findAllByRole('button')
   return { services, store, prepared }
 }

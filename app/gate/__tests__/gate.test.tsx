@@ -16,8 +16,8 @@ async function openGate(services = {}) {
   return app.services
 }
 
-function restart({ records }) {
-  screen.unmount()
+async function restart({ records }) {
+  await screen.unmountAsync()
   return openGate({ records })
 }
 
