@@ -1,9 +1,13 @@
 import { setStringAsync } from 'expo-clipboard'
 import { shareAsync } from 'expo-sharing'
+import { Platform, Share } from 'react-native'
 import { sharedCopyFolder } from '@modules/storage/paths'
 import { movieFileName } from '@modules/text/movieFileName'
 import type { Files } from '../files'
 import type { Sharing } from '../sharing'
+
+/** The app has no access to Photos, and iOS can end such an app when Save Video is chosen. */
+const WITHOUT_PHOTOS = { excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'] }
 
 export function createSharing(files: Files): Sharing {
   return {
@@ -15,7 +19,8 @@ export function createSharing(files: Files): Sharing {
       await files.remove(folder)
       await files.copy(path, copy)
       const { uri } = await files.uri(copy)
-      await shareAsync(uri, { mimeType: 'video/mp4', UTI: 'public.mpeg-4', dialogTitle: title })
+      if (Platform.OS === 'ios') await Share.share({ url: uri }, WITHOUT_PHOTOS)
+      else await shareAsync(uri, { mimeType: 'video/mp4', dialogTitle: title })
     },
     copyText: (text) => setStringAsync(text),
   }
