@@ -62,7 +62,8 @@ export function Press({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TARGET, minHeight: TARGET, userSelect: 'none' },
+  // Android's gestures pass through a view with no background drawable, and any radius gives it one.
+  target: { minWidth: TARGET, minHeight: TARGET, borderRadius: 0, userSelect: 'none' },
   sunk: { transform: [{ translateY: 3 }] },
   disabled: { opacity: DISABLED_OPACITY },
 })

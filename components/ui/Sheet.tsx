@@ -19,6 +19,8 @@ interface SheetProps {
   leading?: ReactNode
   /** A bubble that floats at the top edge, and moves nothing. */
   tip?: ReactNode
+  /** A finger is holding a control. On a phone, scrolling would take the touch from it. */
+  isHeld?: boolean
   onClose(): void
   onKey?(key: string): void
   children: ReactNode
@@ -28,6 +30,7 @@ function Window({
   title,
   leading,
   tip,
+  isHeld,
   onClose,
   onKey,
   isDocked,
@@ -48,7 +51,7 @@ function Window({
         { paddingTop: Math.max(insets.top, SPACE.s) },
       ]}
     >
-      <Panel style={[styles.window, isDocked && [styles.docked, { paddingBottom: insets.bottom }]]}>
+      <Panel style={[styles.window, isDocked && styles.docked]}>
         <View style={styles.header}>
           {leading}
           <Text role="heading" type={titleType} numberOfLines={2} style={styles.title}>
@@ -59,8 +62,10 @@ function Window({
         <ScrollView
           ref={scrollRef}
           {...focusInView}
+          scrollEnabled={!isHeld}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          style={isDocked && { marginBottom: insets.bottom }}
           contentContainerStyle={styles.content}
         >
           {children}

@@ -91,6 +91,7 @@ export function VoiceRecorder({
             ? draft && <Bubble icon={MicOff} message={t(`recorder.${problem}Title`)} />
             : recorder.wasTooShort && <Bubble icon={Pointer} message={t('recorder.tooShort')} />
         }
+        isHeld={live !== null}
         onClose={draft || live ? () => setLeaving(true) : onClose}
       >
         {problem && !draft ? (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { openSettings } from 'expo-linking'
+import { AccessibilityInfo } from 'react-native'
 import { decodeWav } from '@modules/sound/wav'
 import { createMicrophone } from '@services/device/microphone'
 import { createSpeaker } from '@services/device/speaker'
@@ -77,12 +78,29 @@ test('acceptance 4: a line recorded with the pilot filter sounds filtered in Pla
   expect(depthAt(samples, sampleRate, 6000)).toBeGreaterThan(24)
 })
 
+test('the sheet stops scrolling while a line is spoken, so a wandering finger keeps its hold', async () => {
+  function canScroll(view = screen.getByLabelText('Save')) {
+    return view.type === 'RCTScrollView' ? view.props.scrollEnabled : canScroll(view.parent)
+  }
+  await openRecorder()
+  await touch('pressIn')
+  await speak(1)
+  expect(canScroll()).toBe(false)
+  await touch('pressOut')
+  await untilReadyToSave()
+  expect(canScroll()).toBe(true)
+})
+
 test('acceptance 5: letting go before half a second says Too short and saves nothing', async () => {
   const { scene } = await openRecorder()
   await touch('pressIn')
   await speak(0.4)
   await touch('pressOut')
   expect(await screen.findByText(TOO_SHORT)).toBeOnTheScreen()
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    TOO_SHORT,
+    { queue: true }
+  )
   expect(saveButton()).toBeDisabled()
   expect(scene().clips).toEqual([])
   expectMicrophoneClosed()
