@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info'
 import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Bubble } from '@components/ui/Bubble'
 import { SafeArea } from '@components/ui/SafeArea'
 import { DIALOG_WIDTH } from '@constants/theme'
@@ -22,7 +22,6 @@ export function Notices(): ReactElement | null {
 
   useEffect(() => {
     if (!message) return
-    AccessibilityInfo.announceForAccessibility(message)
     const timer = setTimeout(
       () => dispatch(noticeDismissed()),
       READING_MS.base + message.length * READING_MS.perLetter

@@ -27,9 +27,9 @@ function WhileMuted({ onDismiss }: WhileMutedProps): ReactElement | null {
 
   if (!isMuted) return null
   return (
-    <Panel role="alert" accent="brass" style={styles.banner}>
+    <Panel accent="brass" style={styles.banner}>
       <IconTile icon={VolumeX} tone="brass" round />
-      <Text type="small" style={styles.message}>
+      <Text role="alert" type="small" style={styles.message}>
         {t('sound.muted')}
       </Text>
       <Button label={t('sound.mutedDismiss')} onPress={onDismiss} />

@@ -8,6 +8,7 @@ import { IconTile } from '@components/ui/IconTile'
 import { Meter } from '@components/ui/Meter'
 import { Dialog } from '@components/ui/Sheet'
 import { Text } from '@components/ui/Text'
+import { useAnnouncement } from '@components/ui/useAnnouncement'
 import { COLORS, OUTLINE, RADIUS, SPACE } from '@constants/theme'
 import { useHaptics } from '@hooks/useHaptics'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
@@ -34,7 +35,7 @@ function Countdown(): ReactElement {
   return (
     <View style={styles.centered}>
       <IconTile icon={Hourglass} tone="fall" size={72} round />
-      <Text type="prose" color="soft" centered>
+      <Text role="alert" type="prose" color="soft" centered>
         {t('gate.locked')}
       </Text>
       <Text role="timer" type="display" color="brass">
@@ -57,6 +58,8 @@ export function GateDialog({ onPass, onClose }: GateDialogProps): ReactElement {
   const [question, setQuestion] = useState(() => newQuestion(Math.random))
   const [answer, setAnswer] = useState('')
   const triesLeft = t('gate.triesLeft', { count: GATE_TRIES - gateWrongAnswers })
+  const answerLabel = t('gate.answer', { answer })
+  useAnnouncement(answer && answerLabel)
 
   function handleKey(key: string): void {
     if (gateLockUntil) return
@@ -81,18 +84,18 @@ export function GateDialog({ onPass, onClose }: GateDialogProps): ReactElement {
       ) : (
         <Columns>
           <View style={styles.centered}>
-            <Text type="note" color={gateWrongAnswers > 0 ? 'danger' : 'soft'} centered>
+            <Text
+              role="status"
+              type="note"
+              color={gateWrongAnswers > 0 ? 'danger' : 'soft'}
+              centered
+            >
               {t(gateWrongAnswers > 0 ? 'gate.wrong' : 'gate.hint')}
             </Text>
-            <Text type="title" color="brass" centered>
+            <Text role="status" type="title" color="brass" centered>
               {t('gate.question', { ...question })}
             </Text>
-            <View
-              accessible
-              role="status"
-              aria-label={t('gate.answer', { answer })}
-              style={styles.answer}
-            >
+            <View accessible role="status" aria-label={answerLabel} style={styles.answer}>
               <Text type="display">{answer}</Text>
               <View style={styles.caret} />
             </View>

@@ -23,11 +23,11 @@ export function SetAsideNotice({ style }: SetAsideNoticeProps): ReactElement | n
   const problems = scenes.map(({ problem }) => problem)
 
   return (
-    <Panel role="alert" accent="brass" style={[styles.notice, style]}>
+    <Panel accent="brass" style={[styles.notice, style]}>
       <Icon shape={ShieldCheck} color="brass" size={26} />
       <View style={styles.words}>
         {[...new Set(problems)].map((problem) => (
-          <Text key={problem} type="note">
+          <Text key={problem} role="alert" type="note">
             {t(`home.${problem}`, { count: problems.filter((other) => other === problem).length })}
           </Text>
         ))}

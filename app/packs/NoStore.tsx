@@ -14,10 +14,12 @@ interface NoStoreProps {
 export function NoStore({ style }: NoStoreProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <Panel role="status" accent="brass" style={[styles.panel, style]}>
+    <Panel accent="brass" style={[styles.panel, style]}>
       <IconTile icon={Store} tone="brass" round />
       <View style={styles.words}>
-        <Text color="brass">{t('packs.noStore')}</Text>
+        <Text role="status" color="brass">
+          {t('packs.noStore')}
+        </Text>
         <Text type="note" color="soft">
           {t('packs.noStoreHint')}
         </Text>

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { type Accent, Panel } from '@components/ui/Panel'
 import { BackDisc, Screen } from '@components/ui/Screen'
 import { Text } from '@components/ui/Text'
+import { useAnnouncement } from '@components/ui/useAnnouncement'
 import { COLORS, OUTLINE, RADIUS, SPACE } from '@constants/theme'
 import { type Layout, useLayout } from '@hooks/useLayout'
 import { PICTURE_ASPECT } from '@modules/cameras/projection'
@@ -51,6 +52,7 @@ export function ReviewLayout({
   const layout = useLayout()
   const { isLandscape } = layout
   const Words = isLandscape ? Panel : View
+  useAnnouncement(title)
   return (
     <Screen title={isLandscape ? undefined : title}>
       <View style={[styles.body, isLandscape && styles.row]}>

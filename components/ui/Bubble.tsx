@@ -11,9 +11,9 @@ interface BubbleProps extends ViewProps {
 
 export function Bubble({ message, icon, style, ...props }: BubbleProps): ReactElement {
   return (
-    <View role="status" style={[styles.bubble, style]} {...props}>
+    <View style={[styles.bubble, style]} {...props}>
       {icon && <Icon shape={icon} color="blue" />}
-      <Text color="ink" style={styles.message}>
+      <Text role="status" color="ink" style={styles.message}>
         {message}
       </Text>
     </View>

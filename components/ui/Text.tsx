@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { type ColorName, COLORS, TYPE, type TypeName } from '@constants/theme'
+import { useAnnouncement } from './useAnnouncement'
 
 const LARGEST_TEXT_SCALE = 1.2
 
@@ -10,6 +11,7 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean
 }
 
+/** With the role of a status or an alert, screen readers say it when it appears or changes. */
 export function Text({
   type = 'label',
   color = 'white',
@@ -17,6 +19,8 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const isNews = props.role === 'status' || props.role === 'alert'
+  useAnnouncement(isNews && typeof props.children === 'string' ? props.children : null)
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}

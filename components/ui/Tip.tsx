@@ -12,9 +12,9 @@ interface TipProps {
 
 export function Tip({ icon, message, color = 'brass' }: TipProps): ReactElement {
   return (
-    <View role="status" style={styles.tip}>
+    <View style={styles.tip}>
       <Icon shape={icon} size={24} color={color === 'soft' ? 'brass' : color} />
-      <Text type="note" color={color} style={styles.message}>
+      <Text role="status" type="note" color={color} style={styles.message}>
         {message}
       </Text>
     </View>

@@ -147,6 +147,7 @@ export function Timeline({
           <Adjustable
             label={t('perform.timeline')}
             value={second}
+            aria-valuetext={formatClock(second * 1000)}
             max={Math.floor(spanMs / 1000)}
             step={1}
             onChange={(seconds) => seek(seconds * 1000)}
