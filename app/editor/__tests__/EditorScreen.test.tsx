@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { GLView } from 'expo-gl'
 import { BackHandler, View } from 'react-native'
 import { State } from 'react-native-gesture-handler'
@@ -68,6 +68,13 @@ test('a card that is dragged back to the dock places nothing, and a full stage s
   await press('Tavi')
   expect(screen.getByText(/The stage is full/)).toBeOnTheScreen()
   expect(scene().placements.slice(11)).toMatchObject([{ modelId: 'oli' }])
+})
+
+test('VoiceOver selects a figure without touching the stage', async () => {
+  await openEditor()
+  expect(screen.queryByLabelText('Rotate')).toBeNull()
+  await act(async () => fireEvent(control('Tavi on the stage'), 'accessibilityTap'))
+  expect(control('Rotate')).toBeOnTheScreen()
 })
 
 test('an action sounds at once and leaves the marks alone', async () => {

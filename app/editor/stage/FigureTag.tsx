@@ -49,6 +49,8 @@ export function FigureTag({ member: { mark, weaponModelId } }: FigureTagProps): 
       <Press
         label={isLocked ? t('editor.lockedModel', { name }) : name}
         onPress={() => select(mark.id)}
+        // Or VoiceOver taps the screen here, and the stage gets it.
+        onAccessibilityTap={() => select(mark.id)}
         style={styles.tag}
       >
         {isLocked ? (
