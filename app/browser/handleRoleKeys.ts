@@ -27,10 +27,8 @@ function stepInGroup(target: HTMLElement, step: number): void {
   const group = target.closest('[role=radiogroup], [role=tablist]')
   if (!group) return
   const choices = tabStopsIn(group).filter(({ role }) => role === target.role)
-  const next = choices.at((choices.indexOf(target) + step) % choices.length)
-  next?.focus()
-  // A tab waits for Enter or Space, since it may open another screen.
-  if (next?.role === 'radio') next.click()
+  // A choice waits for Enter or Space, since it may open another screen or cut a recording.
+  choices.at((choices.indexOf(target) + step) % choices.length)?.focus()
 }
 
 /** Gives dialogs, choices and sliders the keys that their roles promise. */

@@ -47,12 +47,14 @@ export class Director {
   shoot: Shoot
   pass: Pass
   autoCamera = false
+  isWinding = false
 
   private readonly titles: Omit<ShootLengths, 'actionMs'>
   private readonly listeners = new Set<() => void>()
   private readonly lastDrags = new Map<string, GoEvent>()
   private nextLookMs = 0
-  private shownMs = 0
+  private woundMs = 0
+  private shown: Frame | null = null
   /** The clock as the last input found it, so that every reading between two inputs agrees. */
   private now = 0
 
@@ -76,26 +78,30 @@ export class Director {
   }
 
   /**
-   * What the picture shows at this instant. After a far seek it winds forward over several frames,
-   * since working out minutes of action at once would freeze a phone.
+   * What the picture shows at this instant. Working out minutes of action at once would freeze a
+   * phone, so after a far seek each call winds a little further, and the picture holds meanwhile.
    */
   frame(): Frame {
     const began = this.options.clock()
     const playheadMs = actionPosition(this.shoot, began, this.lengths())
-    const isWinding = playheadMs > this.shownMs + WINDING.strideMs
+    const isFar = playheadMs > this.woundMs + WINDING.strideMs
     let frame: Frame
     do {
-      const strides = Math.floor(this.shownMs / WINDING.strideMs) + 1
-      this.shownMs = Math.min(playheadMs, strides * WINDING.strideMs)
-      frame = this.engine.frameAt(this.shownMs)
-    } while (this.shownMs < playheadMs && this.options.clock() - began < WINDING.budgetMs)
-    if (isWinding) this.announce()
-    return frame
+      const strides = Math.floor(this.woundMs / WINDING.strideMs) + 1
+      this.woundMs = Math.min(playheadMs, strides * WINDING.strideMs)
+      frame = this.engine.frameAt(this.woundMs)
+    } while (this.woundMs < playheadMs && this.options.clock() - began < WINDING.budgetMs)
+
+    const wasWinding = this.isWinding
+    this.isWinding = this.woundMs < playheadMs
+    if (!this.isWinding || !this.shown) this.shown = frame
+    if (isFar || wasWinding) this.announce()
+    return this.shown
   }
 
   /** At the playhead, or while the picture winds, as far as that has come. */
   isOnstage(placementId: string): boolean {
-    const ms = Math.min(this.actionMs(), this.shownMs + WINDING.strideMs)
+    const ms = Math.min(this.actionMs(), this.woundMs + WINDING.strideMs)
     return this.engine.isOnstage(placementId, ms)
   }
 

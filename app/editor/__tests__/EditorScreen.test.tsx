@@ -133,7 +133,7 @@ test('a scene whose pack is lost shows padlocks, and can be played but not chang
   expect(scene().trackId).toBeNull()
 })
 
-test('a model that is still loading shows progress, and leaving waits to photograph it', async () => {
+async function leaveWhileModelLoads() {
   const photograph = jest.spyOn(GLView, 'takeSnapshotAsync')
   const { services } = await openEditor()
   await layOut()
@@ -145,11 +145,28 @@ test('a model that is still loading shows progress, and leaving waits to photogr
 
   await press('Zip')
   await press('Back')
+  return { photograph, finishReading }
+}
+
+test('a model that is still loading shows progress, and leaving waits to photograph it', async () => {
+  const { photograph, finishReading } = await leaveWhileModelLoads()
   expect(await screen.findByLabelText('Loading…')).toBeOnTheScreen()
   expect(photograph).toHaveBeenCalledTimes(1)
   await act(async () => finishReading())
   expect(await screen.findByRole('button', { name: 'New scene' })).toBeOnTheScreen()
   expect(photograph.mock.calls.length).toBeGreaterThan(1)
+})
+
+test('Back still works after Play was opened during that wait', async () => {
+  const { photograph, finishReading } = await leaveWhileModelLoads()
+  await press('Play')
+  await screen.findByRole('radio', { name: 'Camera 1' })
+  await act(async () => finishReading())
+  await waitFor(() => expect(photograph.mock.calls.length).toBeGreaterThan(1))
+  await press('Back')
+  await screen.findByRole('tab', { name: 'Cast' })
+  await press('Back')
+  expect(await screen.findByRole('button', { name: 'New scene' })).toBeOnTheScreen()
 })
 
 test('the system’s Back leaves from any tab, with the work saved', async () => {

@@ -70,6 +70,11 @@ export function useThumbnail(scene: Scene, view: StageHandle | null, isLoading: 
 
   usePreventRemove(isLoading || wayOut !== null, ({ data }) => setWayOut(wayOut ?? data.action))
   useEffect(() => {
-    if (wayOut) void photograph().finally(() => navigation.dispatch(wayOut))
+    if (!wayOut) return
+    void photograph().finally(() => {
+      navigation.dispatch(wayOut)
+      // It leads nowhere if another screen has opened meanwhile, and the next Back must still work.
+      setWayOut(null)
+    })
   }, [navigation, wayOut])
 }

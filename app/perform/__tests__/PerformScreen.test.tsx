@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { MAX_MOVIE_MS } from '@config/limits'
 import { selectMovies } from '@state/selectors'
+import { loadKeptMoves } from '@state/workflows/moves'
 import { duelTake, filmCue, mark } from '@test/fixtures/takes'
 import { openEditor } from '@test/openEditor'
-import { layOut, press, setAppState } from '@test/renderApp'
+import { layOut, press, renderApp, setAppState } from '@test/renderApp'
+import { createMemoryServices } from '@test/stand-ins/memoryServices'
 
 let now
 beforeEach(() => {
@@ -66,6 +68,32 @@ describe('Record', () => {
     await wait(7000)
     await setAppState('background')
     expect((await recordedTake()).performance.durationMs).toBe(7000)
+  })
+
+  test('a kill in the middle of it leaves the scene and its moves as they were saved', async () => {
+    const moves = duelTake().performance
+    const { services, scene } = await openEditor({ moves })
+    await press('Record')
+    await press('With my moves')
+    await countDown()
+    await wait(500)
+    await press('Fall')
+    await wait(3000)
+
+    // What is on the disk at this instant, with no chance to tidy up.
+    const { records, files } = createMemoryServices()
+    for (const row of await services.records.multiGet(await services.records.getAllKeys()))
+      await records.setItem(...row)
+    for (const path of await services.files.list('scenes'))
+      await files.write(path, await services.files.read(path))
+    const saved = scene()
+    await screen.unmountAsync()
+    const { store } = await renderApp({ records, files })
+    expect(store.getState().scenes).toEqual({ [saved.id]: { scene: saved, movies: [] } })
+    expect(await store.dispatch(loadKeptMoves(saved.id))).toEqual(moves)
+    expect((await files.list('scenes')).filter((path) => path !== saved.thumbnailPath)).toEqual([
+      saved.performancePath,
+    ])
   })
 
   test('stops by itself at three minutes', async () => {

@@ -34,6 +34,7 @@ export function LivePicture({ set, accent, children }: LivePictureProps): ReactE
   const { scene, captions } = engine.take
   const [width, setWidth] = useState(0)
   const phase = useDirected(director, () => director.shoot.phase)
+  const isWinding = useDirected(director, () => director.isWinding)
   const cueId = useDirected(director, () => lineAt(engine.lines(), director.actionMs())?.cueId)
   const color = COLORS[accent]
   const isFullBleed = width >= window.width - 1
@@ -69,7 +70,7 @@ export function LivePicture({ set, accent, children }: LivePictureProps): ReactE
         />
         <FigureDrags set={set} />
         {scene.captionsEnabled && cueId ? <Caption text={captions[cueId]} /> : null}
-        {isStageReady && (phase === 'ready' || phase === 'wrapped') && <Waiting />}
+        {isStageReady && (isWinding || phase === 'ready' || phase === 'wrapped') && <Waiting />}
         {phase === 'countdown' && <Countdown director={director} />}
         {(phase === 'crawl' || phase === 'credits') && (
           <>
