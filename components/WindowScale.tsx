@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useLayout } from '@hooks/useLayout'
 
@@ -6,12 +6,18 @@ interface WindowScaleProps {
   children: ReactNode
 }
 
+const UndoneScale = createContext(1)
+
 /**
  * Fills its parent, and undoes the scaling of large screens. It goes round the scroll view of a
  * `ReorderList`, whose library takes a window pixel for a layout pixel, so rows would outrun fingers.
  */
-export function Unscaled({ children }: WindowScaleProps): ReactElement {
-  const { scale } = useLayout()
+export function Unscaled({
+  children,
+  enabled = true,
+}: WindowScaleProps & { enabled?: boolean }): ReactElement {
+  const layout = useLayout()
+  const scale = enabled ? layout.scale : 1
   const size = `${100 * scale}%` as const
   return (
     <View style={styles.room}>
@@ -22,7 +28,7 @@ export function Unscaled({ children }: WindowScaleProps): ReactElement {
           { width: size, height: size, transform: [{ scale: 1 / scale }] },
         ]}
       >
-        {children}
+        <UndoneScale value={scale}>{children}</UndoneScale>
       </View>
     </View>
   )
@@ -30,7 +36,7 @@ export function Unscaled({ children }: WindowScaleProps): ReactElement {
 
 /** Draws one part inside `Unscaled` as large as the rest of the app. */
 export function Rescaled({ children }: WindowScaleProps): ReactElement {
-  const { scale } = useLayout()
+  const scale = use(UndoneScale)
   const [height, setHeight] = useState(0)
   return (
     <View

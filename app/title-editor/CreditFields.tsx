@@ -11,6 +11,7 @@ import { Icon } from '@components/ui/Icon'
 import { Text } from '@components/ui/Text'
 import { CREDIT_IDEAS } from '@config/catalog/titleIdeas'
 import { MAX_CREDIT_ROWS } from '@config/limits'
+import { Rescaled } from '@components/WindowScale'
 import { SPACE, TARGET } from '@constants/theme'
 import { useServices } from '@context/ServicesContext'
 import { CREDIT_COLUMNS, CreditRow } from './CreditRow'
@@ -46,13 +47,15 @@ export function CreditFields({ isReadOnly, scrollRef }: CreditFieldsProps): Reac
     <>
       {credits.length > 0 && (
         <View style={styles.table}>
-          <View aria-hidden style={styles.columns}>
-            {CREDIT_COLUMNS.map(({ field, flex }) => (
-              <Text key={field} type="small" style={{ flex }}>
-                {t(`titleEditor.${field}`)}
-              </Text>
-            ))}
-          </View>
+          <Rescaled>
+            <View aria-hidden style={styles.columns}>
+              {CREDIT_COLUMNS.map(({ field, flex }) => (
+                <Text key={field} type="small" style={{ flex }}>
+                  {t(`titleEditor.${field}`)}
+                </Text>
+              ))}
+            </View>
+          </Rescaled>
           <ReorderList
             items={credits}
             keyOf={({ key }) => key}
@@ -60,7 +63,9 @@ export function CreditFields({ isReadOnly, scrollRef }: CreditFieldsProps): Reac
               role || name || t('titleEditor.row', { row: index + 1 })
             }
             renderRow={({ key }, handle) => (
-              <CreditRow rowKey={key} handle={handle} isReadOnly={isReadOnly} />
+              <Rescaled>
+                <CreditRow rowKey={key} handle={handle} isReadOnly={isReadOnly} />
+              </Rescaled>
             )}
             onMove={(from, to) => write((rows) => move(rows, from, to) as CreditEntry[])}
             scrollRef={scrollRef}
@@ -68,26 +73,31 @@ export function CreditFields({ isReadOnly, scrollRef }: CreditFieldsProps): Reac
           />
         </View>
       )}
-      <View style={styles.hint}>
-        <Icon shape={ShieldCheck} color="brass" size={26} />
-        <Text type="note" color="brass" style={styles.hintWords}>
-          {t('titleEditor.nickname')}
-        </Text>
+      <Rescaled>
+        <View style={styles.hint}>
+          <Icon shape={ShieldCheck} color="brass" size={26} />
+          <Text type="note" color="brass" style={styles.hintWords}>
+            {t('titleEditor.nickname')}
+          </Text>
+        </View>
+      </Rescaled>
+      <View style={styles.foot}>
+        <Rescaled>
+          <Button
+            label={t('titleEditor.addRow', { rows: credits.length, limit: MAX_CREDIT_ROWS })}
+            icon={Plus}
+            disabled={isReadOnly || isFull}
+            onPress={() => addRow('', '')}
+          />
+          <Button
+            label={t('titleEditor.idea')}
+            icon={Dices}
+            disabled={isReadOnly || (isFull && !emptyRow)}
+            onPress={handleIdea}
+            style={styles.idea}
+          />
+        </Rescaled>
       </View>
-      <Button
-        label={t('titleEditor.addRow', { rows: credits.length, limit: MAX_CREDIT_ROWS })}
-        icon={Plus}
-        disabled={isReadOnly || isFull}
-        onPress={() => addRow('', '')}
-        style={styles.add}
-      />
-      <Button
-        label={t('titleEditor.idea')}
-        icon={Dices}
-        disabled={isReadOnly || (isFull && !emptyRow)}
-        onPress={handleIdea}
-        style={styles.idea}
-      />
     </>
   )
 }
@@ -97,6 +107,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACE.m, paddingHorizontal: TARGET + SPACE.xs },
   hint: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, padding: SPACE.xs },
   hintWords: { flex: 1 },
-  add: { marginTop: 'auto' },
-  idea: { marginVertical: SPACE.xs },
+  foot: { marginTop: 'auto' },
+  idea: { marginTop: SPACE.m, marginBottom: SPACE.xs },
 })

@@ -10,6 +10,7 @@ import { Panel } from '@components/ui/Panel'
 import { Screen, ScreenHeader } from '@components/ui/Screen'
 import { Segmented } from '@components/ui/Segmented'
 import { useFocusInView } from '@components/ui/useFocusInView'
+import { Rescaled, Unscaled } from '@components/WindowScale'
 import { SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
 import type { TitlePart } from '@modules/titles/roll'
@@ -67,26 +68,34 @@ export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
         />
         {isLandscape && overview}
       </View>
-      <Animated.ScrollView
-        ref={scrollRef}
-        {...focusInView}
-        // Or iOS leaves the story field under the keyboard.
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        style={styles.scroll}
-        contentContainerStyle={styles.content}
-      >
-        {!isLandscape && overview}
-        <Panel style={styles.form}>
-          <PartSwitch part={part} isReadOnly={isReadOnly} />
-          {part === 'crawl' ? (
-            <CrawlFields isReadOnly={isReadOnly} />
-          ) : (
-            <CreditFields isReadOnly={isReadOnly} scrollRef={scrollRef} />
+      <Unscaled enabled={part === 'credits'}>
+        <Animated.ScrollView
+          ref={scrollRef}
+          {...focusInView}
+          // Or iOS leaves the story field under the keyboard.
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
+          {!isLandscape && (
+            <Rescaled>
+              <View style={styles.overview}>{overview}</View>
+            </Rescaled>
           )}
-        </Panel>
-      </Animated.ScrollView>
+          <Panel style={styles.form}>
+            <Rescaled>
+              <PartSwitch part={part} isReadOnly={isReadOnly} />
+            </Rescaled>
+            {part === 'crawl' ? (
+              <CrawlFields isReadOnly={isReadOnly} />
+            ) : (
+              <CreditFields isReadOnly={isReadOnly} scrollRef={scrollRef} />
+            )}
+          </Panel>
+        </Animated.ScrollView>
+      </Unscaled>
     </Screen>
   )
 }
@@ -94,6 +103,7 @@ export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   side: { flex: 1, gap: SPACE.m },
+  overview: { gap: SPACE.m },
   // It reaches past the gutter, so that it doesn't clip the panel's glow.
   scroll: { flex: 1, margin: -SPACE.m, marginTop: -SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.m, padding: SPACE.m, paddingTop: SPACE.xs },
