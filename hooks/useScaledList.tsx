@@ -15,7 +15,8 @@ function cellOf(columns: number): ListProps['CellRendererComponent'] {
   const share = 100 / columns
   return function Cell({ index, style, ...props }: ViewProps & { index: number }): ReactElement {
     const column = { width: `${share}%`, left: `${(index % columns) * share}%` } as const
-    return <View {...props} style={[style, column]} />
+    // Recycled cells are out of order in the page, and Tab would skip some.
+    return <View {...props} style={[style, column, { readingOrder: `${index}` }]} />
   }
 }
 

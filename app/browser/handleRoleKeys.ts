@@ -39,6 +39,8 @@ export function handleRoleKeys(event: KeyboardEvent): void {
 
   if (key === ' ' && target.matches('[role=radio], [role=tab], [role=switch]')) {
     event.preventDefault()
+    // A live control's gesture would take the key for a second press.
+    event.stopPropagation()
     if (!event.repeat) target.click()
   }
   const step = ARROWS[key]

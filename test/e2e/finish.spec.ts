@@ -4,7 +4,21 @@ import { controlsOn, expect, test } from './support/app'
 import { createGuide } from './tour/guide'
 import { WALKS } from './tour/walks'
 
-test.use({ viewport: { width: 360, height: 640 } })
+const PORTRAIT = { width: 360, height: 640 }
+
+test.use({ viewport: PORTRAIT })
+
+async function smallTargetsAt(page, size) {
+  await page.setViewportSize(size)
+  await page.evaluate(() => new Promise(requestAnimationFrame))
+  return controlsOn(page).evaluateAll(
+    (all, least) =>
+      all
+        .filter((each) => Math.min(each.offsetWidth, each.offsetHeight) < least)
+        .map((each) => `small at ${innerWidth}: ${each.ariaLabel}`),
+    TARGET
+  )
+}
 
 async function faultsOn(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -12,18 +26,12 @@ async function faultsOn(page) {
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .setLegacyMode()
     .analyze()
-  const small = await controlsOn(page).evaluateAll(
-    (all, least) =>
-      all
-        .filter((each) => Math.min(each.offsetWidth, each.offsetHeight) < least)
-        .map((each) => `small: ${each.ariaLabel}`),
-    TARGET
-  )
   return [
     ...violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html.slice(0, 120)}`)
     ),
-    ...small,
+    ...(await smallTargetsAt(page, { width: 844, height: 390 })),
+    ...(await smallTargetsAt(page, PORTRAIT)),
   ]
 }
 

@@ -10,7 +10,7 @@ export const test = base.extend<{ expectedProblem: RegExp | null; watchdog: void
   watchdog: [
     async ({ context, expectedProblem }, run) => {
       const problems: string[] = []
-      context.on('weberror', (error) => problems.push(String(error.error().stack)))
+      context.on('weberror', (error) => problems.push(error.error().stack || String(error.error())))
       context.on('console', (message) => {
         if (['error', 'warning'].includes(message.type())) problems.push(message.text())
       })

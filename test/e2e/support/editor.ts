@@ -6,7 +6,7 @@ export const figure = (page, name) => button(page, `${name} on the stage`)
 export async function openStoredScene(page, origin, scene) {
   await storeScenes(page, origin, [{ scene, movies: [] }])
   await page.goto('/')
-  await button(page, scene.title).click()
+  await page.getByRole('button', { name: scene.title }).first().click()
 }
 
 export async function openTab(page, name) {

@@ -19,7 +19,7 @@ export interface Guide {
 export function createGuide(page: Page, origin: string, locale: Locale, stop: Stop): Guide {
   async function tap(...labels: string[]) {
     for (const label of labels) {
-      const name = new RegExp(`^${label.replace(/\{\{\w+\}\}/g, '.*')}`)
+      const name = new RegExp(`^${label.replace(/\{\{\w+\}\}/g, '.*').replace(/\s/g, ' ')}`)
       await page.getByRole('button', { name }).first().click()
     }
   }

@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test'
 import { MAX_SCENES } from '@config/limits'
 import { button, passGate } from '../support/app'
+import { EDITOR_WALKS } from './editorWalks'
 import type { Guide } from './guide'
 import { storeLibrary } from './library'
 
@@ -122,41 +123,5 @@ async function startup({ page, text, stop }: Guide) {
   await stop('startup-failed')
 }
 
-async function openEditor(guide: Guide) {
-  const title = await storeLibrary(guide, 1)
-  await guide.page.goto('/')
-  await button(guide.page, title).click()
-}
-
-async function titles(guide: Guide) {
-  const { page, text, stop } = guide
-  await openEditor(guide)
-  await page.getByRole('tab', { name: text.editor.tabs.Titles }).click()
-  await stop('titles-crawl')
-  await page.getByRole('textbox').last().click()
-  await stop('titles-crawl-typing', { isTyping: true })
-  await page.getByRole('radio', { name: text.titleEditor.credits }).click()
-  await stop('titles-credits')
-  await page.getByRole('textbox').last().click()
-  await stop('titles-credits-typing', { isTyping: true })
-}
-
-async function stage(guide: Guide) {
-  const { page, text, stop, tap, visit } = guide
-  await openEditor(guide)
-  for (const [tab, name] of Object.entries(text.editor.tabs)) {
-    if (tab === 'Titles') continue
-    await page.getByRole('tab', { name }).click()
-    await page.getByText(text.stageView.loading).waitFor({ state: 'hidden' })
-    await stop(`editor-${tab.toLowerCase()}`)
-  }
-  await button(page, text.editor.play).click()
-  await button(page, text.perform.nextLine).waitFor()
-  await tap(text.actions.swing)
-  await visit('play', text.perform.pause)
-  await visit('record-question', `${text.perform.record}$`)
-  await visit('record', text.perform.withMoves)
-}
-
 /** Every screen and state, for the accessibility test and for `npm run screens`. Each walk starts afresh. */
-export const WALKS = { packs, settings, home, review, rendering, startup, titles, stage }
+export const WALKS = { packs, settings, home, review, rendering, startup, ...EDITOR_WALKS }
