@@ -40,7 +40,10 @@ export function Rescaled({ children }: WindowScaleProps): ReactElement {
   const [height, setHeight] = useState(0)
   return (
     <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      // Yoga rounds a height by where the view stands, which the margin changes in turn.
+      onLayout={({ nativeEvent: { layout } }) =>
+        Math.abs(layout.height - height) > 1 && setHeight(layout.height)
+      }
       style={[
         styles.fromCorner,
         { width: `${100 / scale}%`, marginBottom: height * (scale - 1), transform: [{ scale }] },

@@ -1,6 +1,6 @@
 import type { FlashListProps } from '@shopify/flash-list'
 import { type ReactElement, useMemo, useState } from 'react'
-import { View, type ViewProps } from 'react-native'
+import { Platform, View, type ViewProps } from 'react-native'
 import { useLayout } from './useLayout'
 
 /** FlashList's own draw distance. */
@@ -27,13 +27,14 @@ function cellOf(columns: number): ListProps['CellRendererComponent'] {
  */
 export function useScaledList(columns = 1): ListProps {
   const { scale } = useLayout()
+  const excess = Platform.OS === 'web' ? scale - 1 : 0
   const CellRendererComponent = useMemo(() => cellOf(columns), [columns])
   const [stepsOff, setStepsOff] = useState(0)
   return {
     CellRendererComponent,
     drawDistance: STEP * (1 + 2 * stepsOff),
     onScroll({ nativeEvent: { contentOffset } }) {
-      setStepsOff(Math.ceil((Math.hypot(contentOffset.x, contentOffset.y) * (scale - 1)) / STEP))
+      setStepsOff(Math.ceil((Math.hypot(contentOffset.x, contentOffset.y) * excess) / STEP))
     },
   }
 }
