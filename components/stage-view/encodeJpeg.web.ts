@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js'
 import type { ViewSize } from '@stage/types'
 
 /** Encodes a framebuffer whose first row is the top of the picture. */
@@ -13,8 +14,8 @@ export async function encodeJpeg(
   gl.bindFramebuffer(gl.READ_FRAMEBUFFER, null)
   if (gl.isContextLost()) throw new Error('The GL context was lost, so the snapshot is blank.')
 
-  const canvas = new OffscreenCanvas(width, height)
+  const canvas = Object.assign(document.createElement('canvas'), { width, height })
   canvas.getContext('2d')?.putImageData(pixels, 0, 0)
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality })
-  return new Uint8Array(await jpeg.arrayBuffer())
+  // Encoding to a blob waits for idle time, of which a drawing stage leaves none.
+  return toByteArray(canvas.toDataURL('image/jpeg', quality).split(',')[1])
 }

@@ -17,6 +17,7 @@ import { SPACE } from '@constants/theme'
 import { useIsForeground } from '@hooks/useIsForeground'
 import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch } from '@hooks/useStore'
+import { noticeDismissed } from '@state/slices/noticeSlice'
 import { createMovie } from '@state/workflows/movies'
 import { LivePicture } from '../live/LivePicture'
 import { NextLineButton } from '../live/NextLineButton'
@@ -49,6 +50,8 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
     async (performance: Performance) => {
       setSaved(null)
       const movieId = await dispatch(createMovie({ ...take, performance }))
+      // The dialog says why, and the notice would cover it.
+      if (!movieId) dispatch(noticeDismissed())
       setSaved(movieId ? { movieId } : { unsaved: performance })
     },
     [dispatch, take]
