@@ -1,3 +1,4 @@
+import type { Scene } from '@config/types/scene'
 import { DUELLISTS, takeOf } from '@test/fixtures/takes'
 import { button } from '../support/app'
 import { openStoredScene, openTab } from '../support/editor'
@@ -5,7 +6,7 @@ import { choice } from '../support/performing'
 import type { Guide } from './guide'
 import { storeLibrary } from './library'
 
-async function openScene({ page, origin, text }: Guide, fields) {
+async function openScene({ page, origin, text }: Guide, fields: Partial<Scene>) {
   await openStoredScene(page, origin, takeOf(fields).scene)
   await page.locator('canvas').first().waitFor()
   await page.getByText(text.stageView.loading).waitFor({ state: 'hidden' })
@@ -74,7 +75,7 @@ function plugInMicrophone() {
 
 async function voice(guide: Guide) {
   const { page, text, stop, tap, visit } = guide
-  async function holdUntil(words) {
+  async function holdUntil(words: string | RegExp) {
     await button(page, text.recorder.hold).hover()
     await page.mouse.down()
     await page.getByText(words).waitFor()
