@@ -11,7 +11,7 @@ export async function untilSecond(page: Page, second: number) {
     const [minutes, seconds] = (
       await page.getByRole('timer', { name: 'Filmed' }).innerText()
     ).split(':')
-    return minutes * 60 + Number(seconds)
+    return Number(minutes) * 60 + Number(seconds)
   }
   await expect.poll(reading, { intervals: [100] }).toBeGreaterThanOrEqual(second)
 }
