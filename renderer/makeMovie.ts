@@ -47,9 +47,9 @@ export async function makeMovie({ take, smoothing }: Job, bridge: Bridge): Promi
   let picture: Picture | undefined
   try {
     picture = await openPicture(engine, (path) => readAsset(bridge, path), smoothing)
-    const preview = createPreview(picture.canvas)
+    const preview = createPreview()
     picture.drawPoster()
-    preview.update()
+    preview.update(picture.canvas)
     const poster = preview.toJpeg()
     const soundBlocks = mixMovie(engine, await loadSounds(engine, bridge))
 
@@ -57,12 +57,13 @@ export async function makeMovie({ take, smoothing }: Job, bridge: Bridge): Promi
     for (let index = 0; index < frameCount(totalMs); index++) {
       const block = index % FRAMES_PER_SECOND === 0 && soundBlocks.next().value
       if (block) await encoder.addSound(block)
-      await encoder.addFrame(picture.draw(index), index)
+      const frame = picture.draw(index)
       if (performance.now() - reportedAt >= REPORT_EVERY_MS) {
-        preview.update()
+        preview.update(frame)
         bridge.send({ type: 'progress', doneMs: frameTimeMs(index) })
         reportedAt = performance.now()
       }
+      await encoder.addFrame(frame, index)
       await bridge.breathe()
     }
     await encoder.finish()

@@ -17,7 +17,6 @@ import { RenderError } from '@modules/rendering/protocol'
 import { MIX_RATE, type MixBlock } from '@modules/sound/mixer'
 import { samplesIn } from '@modules/sound/samples'
 import type { Bridge } from '../bridge'
-import { I420_COLOR_SPACE } from './i420'
 
 /** H.264 at level 3.1: High, and then Constrained Baseline. */
 const PROFILES = ['avc1.64001f', 'avc1.42e01f']
@@ -29,7 +28,8 @@ const CHUNK_BYTES = 256 * 1024
 
 /** Each call waits for the encoders and the disk to keep up, so memory stays flat. */
 export interface MovieEncoder {
-  addFrame(planes: Uint8Array, index: number): Promise<void>
+  /** Closes the frame. */
+  addFrame(frame: VideoFrame, index: number): Promise<void>
   addSound(block: MixBlock): Promise<void>
   finish(): Promise<void>
   cancel(): void
@@ -47,7 +47,6 @@ async function openVideoSource(totalMs: number): Promise<VideoSampleSource> {
 }
 
 export async function openEncoder(totalMs: number, write: Bridge['write']): Promise<MovieEncoder> {
-  const { width, height } = MOVIE_SIZE
   const video = await openVideoSource(totalMs)
   // Many systems have no AAC encoder of their own, and Safari's has written silence.
   registerAacEncoder()
@@ -73,12 +72,8 @@ export async function openEncoder(totalMs: number, write: Bridge['write']): Prom
   await output.start()
 
   return {
-    addFrame(planes, index) {
-      const sample = new VideoSample(planes, {
-        format: 'I420',
-        codedWidth: width,
-        codedHeight: height,
-        colorSpace: I420_COLOR_SPACE,
+    addFrame(frame, index) {
+      const sample = new VideoSample(frame, {
         timestamp: index / FRAMES_PER_SECOND,
         duration: 1 / FRAMES_PER_SECOND,
       })

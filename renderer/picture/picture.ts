@@ -8,11 +8,12 @@ import { movieTiming } from '@modules/titles/timing'
 import type { ReadAsset } from '@stage/assets/assetShelf'
 import { contentsOf } from '@stage/contents'
 import { createStage } from '@stage/createStage'
-import { toI420 } from '../encoding/i420'
+import { I420_COLOR_SPACE, toI420 } from '../encoding/i420'
 import { loadFonts } from './fonts'
 import { createFxaa } from './fxaa'
 import { isSoftwareGl } from './isSoftwareGl'
 import { createOverlays } from './overlays'
+import { createReadBack } from './readBack'
 import { createStagePainter } from './stagePainter'
 
 /** How far into the action the poster is taken. */
@@ -21,8 +22,8 @@ const POSTER_SHARE = 0.4
 /** Drawing throws once the GL context has been lost, which by itself would only give black. */
 export interface Picture {
   readonly canvas: HTMLCanvasElement
-  /** A frame of the movie, as I420 planes. The next call overwrites it. */
-  draw(index: number): Uint8Array
+  /** The caller closes it. */
+  draw(index: number): VideoFrame
   drawPoster(): void
   dispose(): void
 }
@@ -50,11 +51,11 @@ export async function openPicture(
   await Promise.all([stage.load(contentsOf(scene)), loadFonts()])
 
   const renderer = createRenderer(smoothing)
-  const gl = renderer.getContext()
+  const gl = renderer.getContext() as WebGL2RenderingContext
   const paintStage = createStagePainter(renderer, stage, gl.getParameter(gl.SAMPLES))
   const overlays = createOverlays(renderer, scene)
   const { width, height } = MOVIE_SIZE
-  const pixels = new Uint8Array(width * height * 4)
+  const readBack = createReadBack(gl)
   const planes = new Uint8Array(width * height * 1.5)
   const smoothEdges =
     smoothing === 'fxaa' ? createFxaa(planes.subarray(0, width * height), width) : null
@@ -92,16 +93,15 @@ export async function openPicture(
     if (titles) overlays.titles(titles)
     if (darkness > 0) overlays.darken(darkness)
     overlays.endFrame()
+    readBack.request(index)
     drawnIndex = index
   }
 
   function readFrame(index: number): void {
     if (drawnIndex !== index) drawLayers(index)
-    gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, pixels)
     // GL works on the next frame while this one is converted, smoothed and encoded.
     drawLayers(index + 1)
-    gl.flush()
-    toI420(pixels, width, height, planes)
+    toI420(readBack.fetch(index), width, height, planes)
     if (layersAt(timing, frameTimeMs(index)).actionMs !== null) smoothEdges?.()
   }
 
@@ -109,7 +109,13 @@ export async function openPicture(
     canvas: renderer.domElement,
     draw(index) {
       checked(() => readFrame(index))
-      return planes
+      return new VideoFrame(planes, {
+        format: 'I420',
+        codedWidth: width,
+        codedHeight: height,
+        colorSpace: I420_COLOR_SPACE,
+        timestamp: frameTimeMs(index) * 1000,
+      })
     },
     drawPoster() {
       drawnIndex = null
