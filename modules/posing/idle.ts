@@ -15,7 +15,7 @@ interface Manner {
   glanceMs: number
 }
 
-const HAND_ON_HIP = [0.07, -0.26, 0.06] as const
+const HAND_ON_HIP = [0.11, -0.25, 0.08] as const
 
 const MANNERS: Readonly<Record<CharacterRole, Manner>> = {
   hero: {

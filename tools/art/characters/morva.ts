@@ -51,8 +51,8 @@ function mask(): Parts {
   return [
     skull({ ...FACE, surface: SKULL }, PORCELAIN, '#ffa8c8', 440),
     paired(
-      satin(GOLD, decal(FACE.surface, wing, -0.002, 3)),
-      satin('#e08828', stroke(FACE.surface, edge, [0.006], 0.002, 20))
+      satin('#20b8c8', decal(FACE.surface, wing, -0.002, 3)),
+      bright(GOLD, stroke(FACE.surface, edge, [0.006], 0.002, 20))
     ),
     glossy(ROSE, decal(FACE.surface, lips, 0.002)),
     nose(FACE, '#ffd8e0', 0.022),
@@ -148,7 +148,7 @@ function gown(accent: string): Parts {
   ]
 }
 
-/** A hooded queen in a golden ball mask, crowned with stolen stars. */
+/** A hooded queen in a peacock-blue ball mask, crowned with stolen stars. */
 export function blueprint(accent: string): Blueprint {
   return character(FACE, CROWN_BASE, [
     on('head', mask(), hood()),

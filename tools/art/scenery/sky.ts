@@ -28,7 +28,7 @@ const PLANET_TILT = 0.35
 /** Each hump of a cloud: how far along it stands, and its height. */
 const CLOUD_HUMPS = [0.14, 0.3, 0.48, 0.67, 0.85].map((along, hump) => ({
   along,
-  height: [3, 7, 10, 6.5, 3][hump],
+  height: [6, 12, 17, 11, 5][hump],
 }))
 
 /** A colour, and how much of the sky behind it it covers. */
@@ -145,7 +145,7 @@ export class Sky {
       )
       this.add(card, (position) => [
         mix(dark, bright, brightnessAt(climate, position.clone().normalize())),
-        0.03 + (position.y - foot) / 20,
+        0.03 + Math.min(0.9, (position.y - foot) / 17),
       ])
     })
   }

@@ -35,6 +35,7 @@ import { BRASS, COMET, COPPER, FIRE, IRON, STEEL } from './comet-forge/palette'
 
 const LAVA_LEVEL = -1.7
 const PLATE_RADIUS = 0.66
+const VOLCANOES = [-24, 68, 152, 198, 296]
 
 const climate: Climate = {
   brightSky: [
@@ -125,10 +126,10 @@ function rim(site: Site): void {
     site.tube(STEEL, [0.075], ...pipe)
     site.fine.tube(BRASS, [0.11], polar(bearing + 6.5, 7.5, 0.56), polar(bearing + 8.5, 7.5, 0.56))
   }
-  for (const bearing of [-78, -30, 30, 104, 156, 250]) brazier(site.cutaway(bearing, 6.9))
-  for (const bearing of [-50, 118, 232]) anvil(site.cutaway(bearing, 6.6, 0.9))
-  for (const bearing of [64, 170, 266]) boiler(site.cutaway(bearing, 6.6))
-  for (const bearing of [-65, 50, 86, 190]) oreCart(site.cutaway(bearing, 6.6, 0.9))
+  for (const bearing of [-74, -32, 33, 104, 156, 246]) brazier(site.cutaway(bearing, 6.9))
+  for (const bearing of [-50, 118]) anvil(site.cutaway(bearing, 6.6, 0.9))
+  for (const bearing of [64, 196]) boiler(site.cutaway(bearing, 6.6))
+  for (const bearing of [-65, 50, 170]) oreCart(site.cutaway(bearing, 6.6, 0.9))
 }
 
 /** Rafts of cooling rock, between which the lava shows. */
@@ -155,11 +156,12 @@ function near(site: Site): void {
     lava
   )
   greatFurnace(site.around(1, 20, LAVA_LEVEL))
+  greatFurnace(site.around(268, 21, LAVA_LEVEL, 0.85))
   caughtComet(site.around(-40, 18, LAVA_LEVEL))
   starHammer(site.around(44, 21, LAVA_LEVEL))
   crucible(site.around(222, 19.5, LAVA_LEVEL, 1.25))
   coolingRack(site.around(128, 17, LAVA_LEVEL, 1.25))
-  for (const bearing of [88, 175, 272]) {
+  for (const bearing of [88, 175]) {
     const mill = site.around(bearing, 21, LAVA_LEVEL)
     basalt(mill.posed({}), site.detail(22, 10), 3.6, 8)
     gear(mill.at([-1.6, 1.8, 4]), BRASS, 3, 14)
@@ -196,12 +198,12 @@ function far(site: Site): void {
     const height = isNear(bearing, [0], 45) ? 4 : site.random(5, 10)
     const stack = site.around(bearing, site.random(36, 52), LAVA_LEVEL)
     basalt(stack.at([0, -0.6, 0], { roll: site.random(-13, 13) }), site.detail(16, 6), 4.2, height)
-    if (index % 2)
+    if (index % 2 && !isNear(bearing, VOLCANOES, 14))
       gear(stack.at([1, height * 0.75, 3]).thinned(index - 1, 4), site.oneOf([BRASS, COPPER]), 3.2)
     const outcrop = site.fine.around(bearing + 10, site.random(70, 90), LAVA_LEVEL - 2)
     basalt(outcrop.posed({ roll: site.random(-20, 20) }), 12, 6, height * 1.6)
   })
-  for (const bearing of [-24, 68, 152, 198, 296])
+  for (const bearing of VOLCANOES)
     volcano(site.around(bearing, 96, LAVA_LEVEL, bearing < 0 ? 13 : site.random(19, 23)))
   ridges(site, '#482060', 2)
 }
@@ -231,7 +233,7 @@ function sky(night: Sky): void {
   comet(night, { bearing: -16, rise: 0.25 }, 5, 33)
   comet(night, { bearing: 84, rise: 0.22 }, 4, 35)
   comet(night, { bearing: 184, rise: 0.22 }, 6, 28)
-  comet(night, { bearing: 270, rise: 0.25 }, 5, 35)
+  comet(night, { bearing: 310, rise: 0.27 }, 5, 35)
   night.planet({ bearing: 110, rise: 0.27, radius: 24, bands: ['#ffc890', '#f07878'] })
   night.planet({
     bearing: 250,

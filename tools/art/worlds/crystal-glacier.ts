@@ -136,11 +136,10 @@ function rim(site: Site): void {
         site.oneOf(CRYSTALS)
       )
   })
-  for (const bearing of [-74, -28, 58, 100, 152, 200, 252]) frostLamp(site.cutaway(bearing, 7))
-  for (const bearing of [-45, 116, 228]) snowAlien(site.cutaway(bearing, 6.6))
-  for (const bearing of [42, 176, 300]) sledge(site.cutaway(bearing, 6.5))
-  for (const bearing of [-88, 72, 136, 192, 243])
-    fir(site.cutaway(bearing, 6.9, site.random(1.5, 2)))
+  for (const bearing of [-68, -26, 54, 100, 152, 200, 252]) frostLamp(site.cutaway(bearing, 7))
+  for (const bearing of [-82, 110, 238]) snowAlien(site.cutaway(bearing, 6.6))
+  for (const bearing of [42, 176, 304]) sledge(site.cutaway(bearing, 6.5))
+  for (const bearing of [88, 142, 190]) fir(site.cutaway(bearing, 6.9, site.random(1.5, 2)))
 }
 
 function near(site: Site): void {
@@ -227,7 +226,7 @@ function sky(night: Sky): void {
     radius: 17,
     bands: ['#ffffff', '#d8ecff'],
   })
-  night.planet({ bearing: 152, rise: 0.24, radius: 14, bands: ['#ffd8f0', '#e0b0ff'] })
+  night.planet({ bearing: 163, rise: 0.27, radius: 22, bands: ['#ffd8f0', '#e0b0ff'] })
 }
 
 /** A frozen lake among giant crystals, under the aurora. */

@@ -119,9 +119,9 @@ function rim(site: Site): void {
     wall.block(STONE[2], [0, 0.5, 0], [0.7, 0.75, 0.48])
     wall.glowing.add(GOLD, new CircleGeometry(0.11, 4).translate(0, 0.58, 0.27))
   }
-  for (const bearing of [-58, 30, 106, 154, 250]) moonLamp(site.cutaway(bearing, 6.9))
+  for (const bearing of [-58, 62, 106, 154, 250]) moonLamp(site.cutaway(bearing, 6.9))
   for (const bearing of [92, 196, 268]) standard(site.cutaway(bearing, 7.1))
-  for (const bearing of [3, 68, 141, 236]) topiary(site.cutaway(bearing, 6.8))
+  for (const bearing of [76, 141, 236]) topiary(site.cutaway(bearing, 6.8))
   for (const bearing of [-48, 116, 166]) crystalBall(site.cutaway(bearing, 6.6))
   for (const bearing of [-34, 53, 184, 284]) spellBooks(site.cutaway(bearing, 6.6, 0.85))
 }
@@ -129,11 +129,11 @@ function rim(site: Site): void {
 function near(site: Site): void {
   for (const bearing of CAUSEWAYS) arcade(site.around(bearing, 12.2, -0.05).posed({ turn: 90 }), 3)
   keep(site.around(-23, 20.5, 0.4))
-  orrery(site.around(38, 18, 0.5))
+  orrery(site.around(38, 19, 0.5, 1.3))
   moonGate(site.around(128, 19, 0.3))
   hourglass(site.around(222, 18.5, 0.3, 1.2))
   hatFountain(site.around(284, 17.5, 0.8, 1.25))
-  floatingStair(site.around(176, 21))
+  floatingStair(site.around(176, 21, 0, 1.2))
   floatingStair(site.around(82, 22, -1))
   bearings(18, 8).forEach((bearing, index) => {
     if (isNear(bearing, CAUSEWAYS, 12)) return
@@ -190,9 +190,9 @@ function sky(night: Sky): void {
   night.stars(520, 0.12)
   eclipse(night)
   night.planet({
-    bearing: 100,
-    rise: 0.25,
-    radius: 20,
+    bearing: 112,
+    rise: 0.31,
+    radius: 24,
     bands: ['#ffc0f0', '#c878e8'],
     rings: '#ffd8f8',
   })

@@ -132,11 +132,11 @@ function ruinedWall(site: Site): void {
 
 function rim(site: Site): void {
   ruinedWall(site)
-  for (const bearing of [-62, 64, 106, 158, 204, 252]) tuskLamp(site.cutaway(bearing, 7.1))
-  for (const bearing of [-30, 118, 238]) jars(site.cutaway(bearing, 6.8))
+  for (const bearing of [-78, 66, 108, 160, 250]) tuskLamp(site.cutaway(bearing, 7.1))
+  for (const bearing of [-22, 118, 238]) jars(site.cutaway(bearing, 6.8))
   for (const bearing of [50, 168, 268]) mountedShell(site.cutaway(bearing, 6.7))
-  for (const bearing of [-45, 90, 192]) boneBarrow(site.cutaway(bearing, 6.6))
-  for (const bearing of [-64, -8, 34, 74, 139, 218])
+  for (const bearing of [-50, 90, 204]) boneBarrow(site.cutaway(bearing, 6.6))
+  for (const bearing of [-66, -8, 76, 146])
     cactus(site.cutaway(bearing, 6.9, site.random(0.95, 1.25)))
 }
 
@@ -154,7 +154,7 @@ function near(site: Site): void {
   nest(onSand(182, 16, 1.45))
   ribcage(onSand(84, 18, 5.6).posed({ turn: 55 }), 6)
   ribcage(onSand(278, 18, 6).posed({ turn: -60 }), 7)
-  for (const bearing of [-55, 60, 160, 254])
+  for (const bearing of [-55, 104, 160, 254])
     rockTower(onSand(bearing, site.random(24, 28), site.random(6, 9)), 'hoodoo')
   bearings(48).forEach((bearing, index) => {
     const spot = onSand(
@@ -183,7 +183,7 @@ function far(site: Site): void {
       'hoodoo'
     )
   })
-  balloon(site.around(-35, 52, 11.5, 0.95), CORAL)
+  balloon(site.around(-46, 48, 13, 1.3), CORAL)
   balloon(site.around(190, 50, 11, 1.5), TURQUOISE)
   ridges(site, '#b06890', SUN, 0.8)
 }

@@ -176,7 +176,7 @@ function far(site: Site): void {
       site.around(index * 137.5, radius, -5.5 - radius * 0.02, 2 + radius * 0.083).thinned(index, 2)
     )
   }
-  const shoals = [-6, 62, 112, 186, 242]
+  const shoals = [-6, 60, 92, 240]
   shoals.forEach((bearing, index) =>
     shoal(site.around(bearing, 20, 6.6), index % 2 ? LAGOON : MANGO, 9)
   )
@@ -191,14 +191,14 @@ function far(site: Site): void {
 function sky(dawn: Sky): void {
   dawn.sun('#fffce8', 17)
   dawn.planet({
-    bearing: 104,
-    rise: 0.24,
+    bearing: 108,
+    rise: 0.3,
     radius: 17,
     bands: ['#ffffff', '#c8e8ff'],
     rings: '#fff0f8',
   })
   dawn.planet({ bearing: 256, rise: 0.27, radius: 28, bands: ['#ffe8f0', '#ffc8d8'] })
-  dawn.clouds([-44, -14, 16, 50, 80, 130, 204, 230, 284], '#fff0f8', '#fff4e0', 58)
+  dawn.clouds([-14, 16, 50, 80, 130, 204, 230, 282], '#fff0f8', '#fff4e0', 58)
   const segments = dawn.site.detail(40, 18)
   const bow = new RingGeometry(92, 118, segments, RAINBOW.length - 1, 0, Math.PI)
   dawn.hang(bow, { bearing: 170, rise: 0 }, SKY_DISTANCE.sun, ({ y }, _normal, index) => {

@@ -104,7 +104,7 @@ function floor(site: Site): void {
 function rim(site: Site): void {
   site.lathe(TEAL, [7.3, -0.6], [7.7, -0.45], [7.75, 0], [7.62, 0.1], [7.2, 0.1], [7.04, -0.02])
   railing(site.at([0, 0.08, 0]), 7.4, 30, BRIDGES, 5)
-  for (const bearing of [-38, 36, 96, 144, 200, 256]) lampPost(site.cutaway(bearing, 7.4))
+  for (const bearing of [-42, 36, 96, 144, 200, 256]) lampPost(site.cutaway(bearing, 7.4))
   for (const bearing of [-28, 56, 69, 167, 180, 270]) desk(site.cutaway(bearing, 6.55, 0.85))
   for (const bearing of [-44, 104, 240]) crates(site.cutaway(bearing, 6.5))
   for (const bearing of [31, 155]) pottedFern(site.cutaway(bearing, 6.7), CREAM, GREEN)
@@ -125,7 +125,7 @@ function near(site: Site): void {
   starMap(site.around(-26, 11.2, 0.1))
   tree(site.around(72, 19), { height: 6, girth: 0.8, spread: 3.8, palette: PINK })
   tree(site.around(174, 21), { height: 6.5, girth: 0.9, spread: 4.2, palette: GREEN })
-  tree(site.around(266, 23), { height: 4.5, girth: 0.8, spread: 3.6, palette: PINK })
+  tree(site.around(258, 21), { height: 7.5, girth: 0.9, spread: 4, palette: GREEN })
   bearings(15).forEach((bearing, index) => {
     const height = isNear(bearing, [...BRIDGES, -26], 16) ? -2.6 : site.random(-1.1, -0.3)
     const palette = index % 5 === 2 ? PINK : index % 3 ? GREEN : BLUE

@@ -81,6 +81,10 @@ const SHEETS: Record<string, Strip[]> = {
     { take: acted(solo('tavi', 'leaf-blade'), acts(0, 'fall')), timesMs: every(110) },
     { take: acted(solo('morva', null), acts(1000, 'fall', 'enter')), timesMs: every(85, 1000) },
   ],
+  walks: ['oli', 'umbra', 'zip', 'grumbo', 'rivet'].map((modelId) => ({
+    take: acted(solo(modelId, null, { rotY: 0.8 }), acts(0, 'walk')),
+    timesMs: every(80, 300),
+  })),
   presence: [
     {
       take: takeOf({

@@ -133,7 +133,7 @@ export function crystalGate(site: Site): void {
   for (const side of [-1, 1]) {
     crystal(site.at([side * 3.2, 0, side * 0.5], { roll: side * 27 }), AMETHYST, 0.85, 7.6)
     crystalCluster(site.at([side * 3.3, 0, 1], { scale: 2.6 }), JADE)
-    puffling(site.at([side * 0.8, 0, 2], { turn: -side * 20, scale: 1.3 + side * 0.25 }))
+    puffling(site.at([side * 1, 0, 2], { turn: -side * 20, scale: 1.9 + side * 0.4 }))
   }
   site.lamp('#f0b0ff', [0, 2, 3.5], 5, 6)
 }

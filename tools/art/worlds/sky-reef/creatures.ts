@@ -100,7 +100,7 @@ export function skyTurtle(site: Site): void {
 }
 
 export function skyWhale(site: Site): void {
-  const skin = (upwards: number): Color => mix(PEARL, '#4878e0', upwards * 2.5 + 1.6)
+  const skin = (upwards: number): Color => mix(PEARL, '#1c48a8', upwards * 2.5 + 1.6)
   site
     .posed({ roll: 90 })
     .lathe((_position, { x }) => skin(x), [0.72, -1], [1, 0], [1, 0.7], [0.7, 1.35], [0, 1.65])
@@ -112,7 +112,7 @@ export function skyWhale(site: Site): void {
     [2.7, 0.8, 0]
   )
   for (const roll of [5, 95])
-    site.at([2.65, 0.75, 0], { roll }).ball('#4878e0', [0.5, 0, 0], [0.65, 0.27, 0.1])
-  site.at([0, -0.4, 0.9], { roll: -40 }).ball('#4878e0', [0.5, 0, 0], [0.7, 0.27, 0.12])
+    site.at([2.65, 0.75, 0], { roll }).ball('#1c48a8', [0.5, 0, 0], [0.65, 0.27, 0.1])
+  site.at([0, -0.4, 0.9], { roll: -40 }).ball('#1c48a8', [0.5, 0, 0], [0.7, 0.27, 0.12])
   site.glowing.ball(INK, [-0.9, 0, 0.92], 0.09)
 }

@@ -116,7 +116,8 @@ export function landingPad(site: Site): void {
   site.lamp('#ffb060', [0, 1, 0], 1.5, 4)
   site.at([-1.6, 0, -2.2]).lathe(NAVY, [0.45, 0], [0.16, 0.8], [0.08, 5])
   site.glowing.ball(AMBER, [-1.6, 5, -2.2], 0.2)
-  airship(site.at([-3.9, 4.7, -2.2], { scale: 0.88, roll: 4 }))
+  airship(site.at([-4.9, 4.65, -2.2], { scale: 1.28, roll: 4 }))
+  site.lamp('#ffe0b0', [-4.4, 5.4, 1.6], 10, 7)
 }
 
 export function blossomLodge(site: Site): void {
