@@ -9,10 +9,6 @@ export function polar(bearing: number, radius: number, height = 0): Point {
   return [Math.sin(bearing * DEGREE) * radius, height, -Math.cos(bearing * DEGREE) * radius]
 }
 
-export function bearingOf({ x, z }: Vector3): number {
-  return (Math.atan2(x, -z) / DEGREE + 360) % 360
-}
-
 export function radiusOf({ x, z }: Vector3): number {
   return Math.hypot(x, z)
 }
