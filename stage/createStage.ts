@@ -6,13 +6,14 @@ import type { FigureFrame } from '@config/types/frame'
 import { figureBounds } from '@modules/posing/bounds'
 import { createAssetShelf, type ReadAsset } from './assets/assetShelf'
 import type { Detail, StageContents } from './contents'
-import type { Brushes } from './effects/brushes'
+import { type Brushes, FLOOR_SHAPES } from './effects/brushes'
 import { paintEffect } from './effects/bursts'
 import { ringFigure } from './effects/floorMarks'
 import { Ribbons } from './effects/ribbons'
 import { Sprites } from './effects/sprites'
 import { type ModelAssets, Troupe } from './figures/troupe'
 import { Lens } from './lens'
+import { SHAPE } from './materials/shapes'
 import { pickFigure } from './picking'
 import type { StagePicture, StageQueries, ViewSize } from './types'
 import { buildWorldSet, type WorldSet } from './worldSet'
@@ -41,8 +42,8 @@ export function createStage(readAsset: ReadAsset): Stage {
   const shelf = createAssetShelf(readAsset)
   const lens = new Lens()
   const troupe = new Troupe()
-  const air = new Sprites('sprites', MOST_SPRITES)
-  const floor = new Sprites('floorMarks', MOST_FLOOR_MARKS)
+  const air = new Sprites('sprites', Object.values(SHAPE), MOST_SPRITES)
+  const floor = new Sprites('floorMarks', FLOOR_SHAPES, MOST_FLOOR_MARKS)
   const ribbons = new Ribbons()
   const scenery = new Group()
   const action = new Group().add(troupe.group, floor.mesh, ribbons.mesh, air.mesh)
@@ -71,14 +72,7 @@ export function createStage(readAsset: ReadAsset): Stage {
     loaded = {
       world: keptWorld ?? buildWorldSet(worldAsset, look, scenery, action),
       models: new Map(modelIds.map((id, index) => [id, modelAssets[index]])),
-      brushes: {
-        air,
-        floor,
-        ribbons,
-        look,
-        eye: lens.camera.position,
-        pictureHeightAt: (point) => lens.pictureHeightAt(point),
-      },
+      brushes: { air, floor, ribbons, look, lens },
     }
     shelf.keepOnly(paths)
   }

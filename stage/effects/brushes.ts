@@ -1,18 +1,19 @@
 import type { WorldLook } from '@config/catalog/worldLooks'
 import type { Vec3 } from '@config/types/geometry'
+import type { Lens } from '../lens'
+import { SHAPE } from '../materials/shapes'
 import type { Ribbons } from './ribbons'
 import type { Sprites } from './sprites'
+
+export const FLOOR_SHAPES = [SHAPE.shadow, SHAPE.haze, SHAPE.ring]
 
 /** What effects are painted with. */
 export interface Brushes {
   air: Sprites
-  floor: Sprites
+  floor: Sprites<(typeof FLOOR_SHAPES)[number]>
   ribbons: Ribbons
   look: WorldLook
-  /** Where the camera is. */
-  eye: Vec3
-  /** How many metres the picture shows from top to bottom, as far away as a point is. */
-  pictureHeightAt(point: Vec3): number
+  lens: Lens
 }
 
 /** Far enough above the floor to clear it in a 16-bit depth buffer. */

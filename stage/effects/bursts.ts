@@ -171,7 +171,7 @@ const explosion: Painter = (brushes, effect) => {
 /** A crossfire repeats far more than three times a second, so no close-up may enlarge its light. */
 function keptSmall(paint: Painter): Painter {
   return (brushes, effect, color) => {
-    const size = Math.min(effect.size, brushes.pictureHeightAt(effect) / WHOLE_GUNFIRE_METRES)
+    const size = Math.min(effect.size, brushes.lens.pictureHeightAt(effect) / WHOLE_GUNFIRE_METRES)
     paint(brushes, { ...effect, size }, color)
   }
 }

@@ -4,7 +4,7 @@ import { seededRandom } from '@modules/math/noise'
 import { createMesh } from '../layers'
 import { PREMULTIPLIED } from '../materials/glow'
 import { screenColor } from '../materials/screenColor'
-import { SHAPE, SHAPE_FRAGMENT_GLSL, SHAPE_VARYINGS_GLSL } from '../materials/shapes'
+import { SHAPE, SHAPE_VARYINGS_GLSL, shapeFragmentShader } from '../materials/shapes'
 
 const SHAPES = { glow: SHAPE.glow, flake: SHAPE.flake, bubble: SHAPE.bubble, star: SHAPE.sparkle }
 const CORNERS = [
@@ -77,7 +77,7 @@ export function createMotes({
     ...PREMULTIPLIED,
     uniforms,
     vertexShader,
-    fragmentShader: SHAPE_FRAGMENT_GLSL,
+    fragmentShader: shapeFragmentShader([SHAPES[shape]]),
   })
   const mesh = createMesh(geometry, material, 'motes')
   mesh.frustumCulled = false

@@ -11,7 +11,7 @@ import {
 import type { Vec3 } from '@config/types/geometry'
 import { createMesh } from '../layers'
 import { PREMULTIPLIED } from '../materials/glow'
-import { SHAPE, type Shape, SHAPE_FRAGMENT_GLSL, SHAPE_VARYINGS_GLSL } from '../materials/shapes'
+import { SHAPE, type Shape, SHAPE_VARYINGS_GLSL, shapeFragmentShader } from '../materials/shapes'
 
 const ATTRIBUTES = ['placeAndRadius', 'reachAndShape', 'paint', 'turn']
 const STRIDE = 13
@@ -50,7 +50,7 @@ const vertexShader = /* glsl */ `
 `
 
 /** Flat shapes, listed afresh for each frame and drawn in that order with one call. */
-export class Sprites {
+export class Sprites<Drawn extends Shape = Shape> {
   readonly mesh: Mesh
   private readonly geometry = new InstancedBufferGeometry()
   private readonly material: ShaderMaterial
@@ -58,7 +58,7 @@ export class Sprites {
   private count = 0
 
   /** Floor marks lie flat, and other sprites face the camera. Any beyond `capacity` are left out. */
-  constructor(layer: 'floorMarks' | 'sprites', capacity: number) {
+  constructor(layer: 'floorMarks' | 'sprites', shapes: Drawn[], capacity: number) {
     this.buffer = new InstancedInterleavedBuffer(new Float32Array(capacity * STRIDE), STRIDE)
     this.buffer.setUsage(DynamicDrawUsage)
     this.geometry.setIndex([0, 1, 2, 0, 2, 3])
@@ -75,14 +75,14 @@ export class Sprites {
       ...PREMULTIPLIED,
       defines,
       vertexShader,
-      fragmentShader: SHAPE_FRAGMENT_GLSL,
+      fragmentShader: shapeFragmentShader(shapes),
     })
     this.mesh = createMesh(this.geometry, this.material, layer)
     this.mesh.frustumCulled = false
   }
 
   add(
-    shape: Shape,
+    shape: Drawn,
     at: Vec3,
     radius: number,
     color: Readonly<Color>,
@@ -94,7 +94,7 @@ export class Sprites {
 
   /** A shape drawn out into a capsule, which reaches `reach` each way along `direction`. */
   streak(
-    shape: Shape,
+    shape: Drawn,
     at: Vec3,
     radius: number,
     color: Readonly<Color>,
@@ -129,7 +129,7 @@ export class Sprites {
   }
 
   private write(
-    shape: Shape,
+    shape: Drawn,
     at: Vec3,
     radius: number,
     color: Readonly<Color>,

@@ -49,7 +49,7 @@ export class ShipPuppet extends Puppet {
   }
 
   /** Runs back from `point` along the curve that the ship's speed, turn and climb imply. */
-  private trail(figure: FigureFrame, { ribbons, eye }: Brushes, thrust: number): void {
+  private trail(figure: FigureFrame, { ribbons, lens }: Brushes, thrust: number): void {
     const turnRate = clamp(figure.turnRate, -3, 3)
     for (let rung = 0; rung < RIBBON_RUNGS; rung++) {
       const age = rung / (RIBBON_RUNGS - 1)
@@ -60,7 +60,7 @@ export class ShipPuppet extends Puppet {
         Math.cos(heading) * figure.speed
       )
       sideways
-        .subVectors(eye, point)
+        .subVectors(lens.camera.position, point)
         .cross(course)
         .setLength(0.26 * figure.scale * (1 - age * 0.6))
       ribbons.addRung(

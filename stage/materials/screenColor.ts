@@ -12,8 +12,10 @@ export function screenColor(hex: string): Readonly<Color> {
   return color
 }
 
+/** A gamma of 2.2, to within one part in 255. Roots cost much less than a power. */
 export const TO_SCREEN_GLSL = /* glsl */ `
   vec3 toScreen(vec3 linear) {
-    return pow(max(linear, 0.), vec3(.4545));
+    vec3 root = sqrt(max(linear, 0.));
+    return root + .073 * (sqrt(root) - linear);
   }
 `

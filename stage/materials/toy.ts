@@ -29,10 +29,16 @@ export const SKINNING_GLSL = /* glsl */ `
   }
 `
 
-const vertexShader = /* glsl */ `
-  uniform vec3 lampPosition, lampColor;
+const SHARED_GLSL = /* glsl */ `
   varying vec4 paint;
   varying vec3 facing, toEye, lampLight;
+  varying float halfwayScale;
+  const vec3 TO_KEY = vec3(-.42, .52, .744);
+`
+
+const vertexShader = /* glsl */ `
+  uniform vec3 lampPosition, lampColor;
+  ${SHARED_GLSL}
   #ifdef BONE_ROWS
     ${SKINNING_GLSL}
   #endif
@@ -48,6 +54,7 @@ const vertexShader = /* glsl */ `
     paint = color;
     facing = normalize(normalMatrix * posedNormal);
     toEye = normalize(-seen.xyz);
+    halfwayScale = 1. / length(TO_KEY + toEye);
     vec3 toLamp = (viewMatrix * vec4(lampPosition, 1.) - seen).xyz;
     lampLight = lampColor * max(0., dot(facing, toLamp)) / (1. + 6. * dot(toLamp, toLamp));
     gl_Position = projectionMatrix * seen;
@@ -55,28 +62,28 @@ const vertexShader = /* glsl */ `
 `
 
 const fragmentShader = /* glsl */ `
-  uniform vec3 sky, ground, key, rimLeft, rimRight;
   uniform vec4 wash;
-  varying vec4 paint;
-  varying vec3 facing, toEye, lampLight;
-  const vec3 TO_KEY = vec3(-.42, .52, .744);
+  ${SHARED_GLSL}
   ${TO_SCREEN_GLSL}
 
   void main() {
     vec3 n = normalize(facing);
-    vec3 lit = paint.rgb * (mix(ground, sky, n.y * .5 + .5) + key * smoothstep(0., .8, dot(n, TO_KEY)));
+    float facingKey = dot(n, TO_KEY), facingEye = dot(n, toEye);
+    vec3 lit = paint.rgb * (mix(GROUND, SKY, n.y * .5 + .5) + KEY * smoothstep(0., .8, facingKey));
 
-    float edge = smoothstep(.42, .9, 1. - dot(n, toEye));
-    vec3 rim = rimLeft * max(0., n.y * .45 - n.x * .85) + rimRight * max(0., n.x * .9 + n.y * .2);
+    float edge = smoothstep(.42, .9, 1. - facingEye);
+    vec3 rim = RIM_LEFT * max(0., n.y * .45 - n.x * .85) + RIM_RIGHT * max(0., n.x * .9 + n.y * .2);
     lit += (edge * rim + lampLight) * (.35 + paint.rgb * .6);
 
     // Alpha is the finish: 0 glows, .5 is matte and 1 is glossy.
     float gloss = max(0., paint.a * 2. - 1.);
-    lit += gloss * smoothstep(.965, .992, dot(n, normalize(TO_KEY + toEye))) * vec3(.42, .38, .34);
+    lit += gloss * smoothstep(.965, .992, (facingKey + facingEye) * halfwayScale) * vec3(.42, .38, .34);
     vec3 finished = toScreen(mix(paint.rgb, lit, clamp(paint.a * 2., 0., 1.)));
     gl_FragColor = vec4(mix(finished, wash.rgb + edge, wash.a), 1.);
   }
 `
+
+const glslVector = (rgb: readonly number[]): string => `vec3(${rgb.join()})`
 
 /** Soft vinyl, tinted by its world. The lights follow the camera, so a face is lit from any side. */
 export function createToyMaterial(
@@ -84,11 +91,18 @@ export function createToyMaterial(
   light: OwnLight,
   boneRows?: Float32Array
 ): ShaderMaterial {
-  const { sky, ground, key, rimLeft, rimRight } = look
-  const values = { sky, ground, key, rimLeft, rimRight, ...light, boneRows }
+  const values = { ...light, boneRows }
   return new ShaderMaterial({
     vertexColors: true,
-    defines: boneRows ? { BONE_ROWS: boneRows.length / 4 } : {},
+    // A world's lights never change, and as uniforms each pixel would have to fetch them.
+    defines: {
+      SKY: glslVector(look.sky),
+      GROUND: glslVector(look.ground),
+      KEY: glslVector(look.key),
+      RIM_LEFT: glslVector(look.rimLeft),
+      RIM_RIGHT: glslVector(look.rimRight),
+      ...(boneRows && { BONE_ROWS: boneRows.length / 4 }),
+    },
     uniforms: Object.fromEntries(Object.entries(values).map(([name, value]) => [name, { value }])),
     vertexShader,
     fragmentShader,
