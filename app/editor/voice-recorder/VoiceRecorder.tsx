@@ -16,6 +16,7 @@ import { SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
 import { usePreview } from '@hooks/usePreview'
 import { useAppDispatch } from '@hooks/useStore'
+import { useTask } from '@hooks/useTask'
 import { durationOf } from '@modules/sound/clip'
 import { saveClip } from '@state/workflows/clips'
 import { HoldToTalk } from './HoldToTalk'
@@ -41,9 +42,9 @@ export function VoiceRecorder({
   const dispatch = useAppDispatch()
   const { isLandscape } = useLayout()
   const preview = usePreview()
-  const { live, draft, problem, ...recorder } = useRecorder()
+  const { live, draft, problem, tip, ...recorder } = useRecorder()
   const [filter, setFilter] = useState<VoiceFilter>('none')
-  const [isSaving, setSaving] = useState(false)
+  const saving = useTask()
   const [isLeaving, setLeaving] = useState(false)
   const draftMs = draft ? durationOf(draft.recording) : 0
   const isReady = draft !== null && live === null
@@ -70,15 +71,13 @@ export function VoiceRecorder({
 
   function handleRetake(): void {
     preview.stop()
-    recorder.discard()
+    recorder.retake()
   }
 
-  async function handleSave(): Promise<void> {
+  async function save(): Promise<void> {
     if (!draft) return
-    setSaving(true)
     const clip = { recording: draft.recording, filter, placementId: speaker.id }
     if (await dispatch(saveClip(sceneId, clip))) onSaved()
-    else setSaving(false)
   }
 
   return (
@@ -89,7 +88,7 @@ export function VoiceRecorder({
         tip={
           problem
             ? draft && <Bubble icon={MicOff} message={t(`recorder.${problem}Title`)} />
-            : recorder.wasTooShort && <Bubble icon={Pointer} message={t('recorder.tooShort')} />
+            : tip && <Bubble icon={Pointer} message={t(`recorder.${tip}`)} />
         }
         isHeld={live !== null}
         onClose={draft || live ? () => setLeaving(true) : onClose}
@@ -127,9 +126,9 @@ export function VoiceRecorder({
                   icon={Check}
                   tone="crimson"
                   stacked
-                  busy={isSaving}
+                  busy={saving.isBusy}
                   disabled={!isReady}
-                  onPress={handleSave}
+                  onPress={() => saving.run(save)}
                   style={styles.share}
                 />
               </View>

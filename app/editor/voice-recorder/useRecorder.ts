@@ -15,12 +15,12 @@ interface Recorder {
   problem: RecorderProblem | null
   /** Set while the microphone hears. The level is from 0 to 1. */
   live: { elapsedMs: number; level: number } | null
-  /** It stays until a longer hold replaces it or it is discarded, so a slip loses nothing. */
+  /** It stays until a longer hold replaces it, so a slip loses nothing. */
   draft: { id: string; recording: Recording } | null
-  wasTooShort: boolean
+  tip: 'tooShort' | 'sayAgain' | null
   hold(): void
   release(): void
-  discard(): void
+  retake(): void
   askAgain(): void
 }
 
@@ -34,7 +34,7 @@ export function useRecorder(): Recorder {
   const [access, setAccess] = useState<MicrophoneAccess | RecorderProblem>('unasked')
   const [live, setLive] = useState<Recorder['live']>(null)
   const [draft, setDraft] = useState<Recorder['draft']>(null)
-  const [wasTooShort, setWasTooShort] = useState(false)
+  const [tip, setTip] = useState<Recorder['tip']>(null)
   const latest = useRef<{ capture: Capture; done: Promise<void> }>(undefined)
 
   useEffect(() => {
@@ -62,11 +62,11 @@ export function useRecorder(): Recorder {
     if (access !== 'granted' && !((await ask()) && capture.isHeld())) return
     try {
       const recording = await capture.run((piece, elapsedMs) => {
-        setWasTooShort(false)
+        setTip(null)
         setLive({ elapsedMs, level: meterLevel(piece) })
       })
       if (recording) setDraft({ id: system.newId(), recording })
-      setWasTooShort(!recording)
+      setTip(recording ? null : 'tooShort')
     } catch {
       // Access may have been taken away since it was read.
       if (await ask()) setAccess('missing')
@@ -78,17 +78,14 @@ export function useRecorder(): Recorder {
     problem: access === 'denied' || access === 'missing' ? access : null,
     live,
     draft,
-    wasTooShort,
+    tip,
     hold() {
       latest.current?.capture.interrupt()
       const capture = createCapture(microphone)
       latest.current = { capture, done: record(capture, latest.current?.done) }
     },
     release: () => latest.current?.capture.release(),
-    discard() {
-      setDraft(null)
-      setWasTooShort(false)
-    },
+    retake: () => setTip('sayAgain'),
     askAgain: () => void ask(),
   }
 }

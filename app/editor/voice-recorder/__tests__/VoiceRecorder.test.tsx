@@ -17,6 +17,7 @@ jest.setTimeout(180_000)
 
 const HARDWARE_RATE = 16_000
 const TOO_SHORT = 'Too short – hold to talk'
+const SAY_AGAIN = 'Hold the microphone and say it again'
 
 const touch = (event) =>
   act(async () => fireEvent(screen.getByLabelText(/^(Hold to talk|Talk now!)$/), event))
@@ -163,15 +164,20 @@ test.each([
   expectMicrophoneClosed()
 })
 
-test('a take can be heard in any voice, and Retake starts again', async () => {
-  const { files } = await openRecorder()
+test('a take can be heard in any voice, and stays after Retake until a new one replaces it', async () => {
+  const { scene, files } = await openRecorder()
   await record(1)
   await press('Preview')
   expect(depthAt((await nextVoice(files)).samples, 24_000, 6000)).toBeLessThan(10)
   await press('Villain', 'radio')
   expect(depthAt((await nextVoice(files)).samples, 24_000, 6000)).toBeGreaterThan(25)
   await press('Retake')
-  expect(saveButton()).toBeDisabled()
+  expect(saveButton()).toBeEnabled()
+  expect(screen.getByText(SAY_AGAIN)).toBeOnTheScreen()
+  await record(2)
+  expect(screen.queryByText(SAY_AGAIN)).toBeNull()
+  await press('Save')
+  expect(scene().clips).toMatchObject([{ durationMs: 2000 }])
 })
 
 test('a take survives Close, a lost microphone and a full disk', async () => {
