@@ -32,11 +32,15 @@ const BUSY_MS: Record<FigureEvent['kind'], number> = {
   exit: 1000,
 }
 
+export function busyUntilMs({ at, kind }: FigureEvent): number {
+  return at + BUSY_MS[kind]
+}
+
 export function figureBlocks(performance: Performance, { mark, kind }: CastMember): FigureBlock[] {
   const blocks: FigureBlock[] = []
   let previous: FigureEvent | undefined
   for (const event of performance.figures[mark.id] ?? []) {
-    const endMs = event.at + BUSY_MS[event.kind]
+    const endMs = busyUntilMs(event)
     const last = blocks.at(-1)
     if (last && event.kind === 'go' && previous?.kind === 'go' && event.at <= last.endMs) {
       last.events.push(event)

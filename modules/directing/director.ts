@@ -209,9 +209,10 @@ export class Director {
   private keepPass(): void {
     if (this.pass.takenOver.length === 0) return
     const { take } = this.engine
+    const { before, performance } = this.pass
     const performed = {
       ...take,
-      performance: asKeptMoves({ ...take, performance: this.pass.performance }),
+      performance: asKeptMoves({ ...take, performance }, { ...take, performance: before }),
     }
     // The auto camera finishes the job, so that pausing doesn't leave the rest on one shot.
     const kept = this.autoCamera

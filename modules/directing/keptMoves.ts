@@ -2,7 +2,6 @@ import { MAX_MOVIE_MS, MIN_ACTION_MS } from '@config/limits'
 import type { Performance, Take } from '@config/types/performance'
 import { SHORTEST_SHOT_MS } from '@modules/cameras/autoCamera'
 import { clamp } from '@modules/math/scalar'
-import { castOf } from '@modules/performance/cast'
 import { scheduleLines } from '@modules/performance/lines'
 import {
   EMPTY_PERFORMANCE,
@@ -10,36 +9,48 @@ import {
   prunedFor,
   withoutEvents,
 } from '@modules/performance/performance'
-import { type Block, figureBlocks } from './blocks'
+import { maxActionMs } from '@modules/titles/timing'
+import { type Block, busyUntilMs } from './blocks'
 
 /** A beat of rest after the last thing that happens. */
 const TAIL_MS = 700
 
+function lastWordMs(take: Take): number {
+  return scheduleLines(take).at(-1)?.endMs ?? 0
+}
+
 function lastHappeningMs(take: Take): number {
-  const { scene, performance } = take
-  const ends = [
-    ...castOf(scene).map((member) => figureBlocks(performance, member).at(-1)?.endMs),
-    scheduleLines(take).at(-1)?.endMs,
-  ]
-  const lastShotEnd = (performance.cuts.at(-1)?.at ?? 0) + SHORTEST_SHOT_MS
-  return Math.max(lastShotEnd, ...ends.map((endMs = 0) => endMs + TAIL_MS))
+  const { figures, cuts } = take.performance
+  const moveEnds = Object.values(figures).flatMap((track) => track.slice(-1).map(busyUntilMs))
+  const lastShotEnd = (cuts.at(-1)?.at ?? 0) + SHORTEST_SHOT_MS
+  return Math.max(lastShotEnd, Math.max(lastWordMs(take), ...moveEnds) + TAIL_MS)
 }
 
 /**
  * A performance as a scene keeps it: with nothing of deleted figures, and long enough for every move
- * and line to finish. Time spent only watching adds nothing.
+ * and line to finish. A story or a recording also keeps the rest at its end, unless the change
+ * since `before` has made the action end sooner.
  */
-export function asKeptMoves(take: Take): Performance {
+export function asKeptMoves(take: Take, before: Take = take): Performance {
   const performance = prunedFor(take.performance, take.scene)
   if (!hasEvents(performance)) return EMPTY_PERFORMANCE
-  const neededMs = Math.max(performance.durationMs, lastHappeningMs({ ...take, performance }))
+  const endMs = lastHappeningMs({ ...take, performance })
+  const neededMs = endMs < lastHappeningMs(before) ? endMs : Math.max(endMs, performance.durationMs)
   return { ...performance, durationMs: clamp(neededMs, MIN_ACTION_MS, MAX_MOVIE_MS) }
 }
 
-/** Deleting the last thing that happens also shortens the moves. */
+/** A length that follows from the moves and lines isn't stored, since the lines can change later. */
+export function movesToStore(take: Take): Performance | null {
+  const { performance } = take
+  if (!hasEvents(performance)) return null
+  const endsWithRest = performance.durationMs > lastHappeningMs(take)
+  return endsWithRest ? performance : { ...performance, durationMs: 0 }
+}
+
 export function withoutBlock(take: Take, block: Block): Performance {
-  const performance = withoutEvents(take.performance, block.events)
-  const endsSooner = lastHappeningMs({ ...take, performance }) < lastHappeningMs(take)
-  const durationMs = endsSooner ? 0 : performance.durationMs
-  return asKeptMoves({ ...take, performance: { ...performance, durationMs } })
+  return asKeptMoves({ ...take, performance: withoutEvents(take.performance, block.events) }, take)
+}
+
+export function isTooLongForMovie(take: Take): boolean {
+  return Math.max(take.performance.durationMs, lastWordMs(take)) > maxActionMs(take.scene)
 }

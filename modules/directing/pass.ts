@@ -8,13 +8,14 @@ import type { Timed } from '@modules/performance/track'
  * on a track replaces the rest of that track; the other tracks stay.
  */
 export interface Pass {
+  before: Performance
   performance: Performance
   /** Placement ids, `lines` and `cuts`. */
   takenOver: readonly string[]
 }
 
 export function startPass(performance: Performance): Pass {
-  return { performance, takenOver: [] }
+  return { before: performance, performance, takenOver: [] }
 }
 
 function keptPart<Event extends Timed>(
@@ -26,8 +27,12 @@ function keptPart<Event extends Timed>(
   return pass.takenOver.includes(name) ? track : track.filter(({ at }) => at < ms)
 }
 
-function takingOver({ takenOver }: Pass, name: string, performance: Performance): Pass {
-  return { performance, takenOver: takenOver.includes(name) ? takenOver : [...takenOver, name] }
+function takingOver({ before, takenOver }: Pass, name: string, performance: Performance): Pass {
+  return {
+    before,
+    performance,
+    takenOver: takenOver.includes(name) ? takenOver : [...takenOver, name],
+  }
 }
 
 export function performFigure(pass: Pass, placementId: string, event: FigureEvent): Pass {

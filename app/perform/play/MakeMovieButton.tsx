@@ -1,64 +1,40 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import Scissors from 'lucide-react-native/icons/scissors'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ViewStyle } from 'react-native'
 import { Button } from '@components/ui/Button'
 import { Confirm } from '@components/ui/Confirm'
 import { Tool } from '@components/ui/Tool'
-import type { Take } from '@config/types/performance'
 import { useLayout } from '@hooks/useLayout'
-import { useAppDispatch } from '@hooks/useStore'
-import { endingAt } from '@modules/performance/performance'
 import { formatClock } from '@modules/text/clock'
-import { maxActionMs, movieTiming } from '@modules/titles/timing'
-import { createMovie, hasRoomToRecord } from '@state/workflows/movies'
+import { maxActionMs } from '@modules/titles/timing'
 import { useIsSmallPhone } from '../live/SetLayout'
 import { NoRoomDialog } from '../NoRoomDialog'
+import type { MovieMaking } from './useMovieMaking'
 
 interface MakeMovieButtonProps {
   disabled: boolean
-  finish(): Promise<Take>
-  onMovie(movieId: string): void
+  making: MovieMaking
   style: ViewStyle
 }
 
 /** Makes a movie of the kept moves, without sitting through them. */
 export function MakeMovieButton({
   disabled,
-  finish,
-  onMovie,
+  making: { step, begin, make, cancel },
   style,
 }: MakeMovieButtonProps): ReactElement {
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
   const { isLandscape } = useLayout()
   const isSmall = useIsSmallPhone()
-  const [step, setStep] = useState<'idle' | 'busy' | 'noRoom' | { tooLong: Take }>('idle')
-
-  async function make(take: Take): Promise<void> {
-    setStep('busy')
-    const performance = endingAt(take.performance, movieTiming(take).actionMs)
-    const movieId = await dispatch(createMovie({ ...take, performance }))
-    if (movieId) onMovie(movieId)
-    else setStep('idle')
-  }
-
-  async function handlePress(): Promise<void> {
-    setStep('busy')
-    const take = await finish()
-    if (!(await dispatch(hasRoomToRecord()))) setStep('noRoom')
-    else if (take.performance.durationMs > maxActionMs(take.scene)) setStep({ tooLong: take })
-    else await make(take)
-  }
-
   const isBusy = step === 'busy'
   const control = {
     label: t('perform.makeMovie'),
     tone: 'brass',
     disabled,
-    onPress: isBusy ? undefined : () => void handlePress(),
+    onPress: isBusy ? undefined : () => void begin(),
     style,
   } as const
   return (
@@ -74,7 +50,7 @@ export function MakeMovieButton({
           fitted
         />
       )}
-      {step === 'noRoom' && <NoRoomDialog onClose={() => setStep('idle')} />}
+      {step === 'noRoom' && <NoRoomDialog onClose={cancel} />}
       {typeof step === 'object' && (
         <Confirm
           title={t('perform.tooLongTitle')}
@@ -84,7 +60,7 @@ export function MakeMovieButton({
           confirmLabel={t('perform.makeAnyway')}
           icon={Scissors}
           onConfirm={() => void make(step.tooLong)}
-          onClose={() => setStep('idle')}
+          onClose={cancel}
         />
       )}
     </>

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native'
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
 import Eraser from 'lucide-react-native/icons/eraser'
 import Eye from 'lucide-react-native/icons/eye'
 import Undo2 from 'lucide-react-native/icons/undo-2'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Pill } from '@components/ui/Pill'
@@ -23,6 +22,7 @@ import { useDirected } from '../live/useDirector'
 import { MakeMovieButton } from './MakeMovieButton'
 import { Timeline } from './Timeline'
 import { Transport } from './Transport'
+import { useMovieMaking } from './useMovieMaking'
 import { useRehearsal } from './useRehearsal'
 
 /** From this height, a window on its side has room for the timeline under the picture. */
@@ -38,7 +38,6 @@ interface PlaySetProps {
 
 export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps): ReactElement {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const { isLandscape, height } = useLayout()
   const isSmall = useIsSmallPhone()
   const { set, isReadOnly, canUndo, undo, startOver, deleteBlock, finish } = useRehearsal(
@@ -46,15 +45,10 @@ export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps):
     hasNewMoves ? 1 : 0
   )
   const { director } = set
+  const making = useMovieMaking(finish, onMovie)
   const [showsTimeline, setShowsTimeline] = useState(true)
   const hasMoves = useDirected(director, () => hasEvents(director.pass.performance)) && !isReadOnly
   const isMidPass = useDirected(director, () => director.pass.takenOver.length > 0) && !isReadOnly
-
-  // However the screen is left, the pass so far is kept.
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => director.send({ type: 'stop' })),
-    [navigation, director]
-  )
 
   const picture = (
     <LivePicture set={set} accent="sky">
@@ -99,12 +93,12 @@ export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps):
     </>
   )
   const timeline = { set, onDelete: isReadOnly ? undefined : deleteBlock }
-  const movie = { disabled: !hasMoves, finish, onMovie }
+  const movie = { disabled: !hasMoves, making }
   const transport = (
     <Transport
       director={director}
       canRecord={!isReadOnly}
-      onRecord={() => void finish().then(onRecord)}
+      onRecord={() => void finish().then(({ isSaved }) => isSaved && onRecord())}
     />
   )
 

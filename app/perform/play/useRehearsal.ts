@@ -1,10 +1,11 @@
-import { useCallback, useRef, useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { Performance, Take } from '@config/types/performance'
 import type { Scene } from '@config/types/scene'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
 import type { Block } from '@modules/directing/blocks'
-import { withoutBlock } from '@modules/directing/keptMoves'
-import { hasEvents } from '@modules/performance/performance'
+import { asKeptMoves, movesToStore, withoutBlock } from '@modules/directing/keptMoves'
+import { EMPTY_PERFORMANCE, hasEvents } from '@modules/performance/performance'
 import { removeCue } from '@modules/scene/dialogue'
 import { selectIsReadOnly } from '@state/selectors'
 import { undoEdit } from '@state/workflows/editing'
@@ -20,35 +21,54 @@ export interface Rehearsal {
   undo(): void
   startOver(): void
   deleteBlock(block: Block): void
-  /** Pauses, and resolves with the take once every pass is saved. */
-  finish(): Promise<Take>
+  /** Pauses, and resolves once every step is saved, or the disk has refused one. */
+  finish(): Promise<{ take: Take; isSaved: boolean }>
 }
 
-/** Play's set, with each pass and each edit of the moves kept as one step of Undo. */
+interface Step {
+  /** What the step leads to. */
+  take: Take
+  alsoEdit?(scene: Scene): Scene
+}
+
+/**
+ * Play's set, with each pass and each edit of the moves kept as one step of Undo. A step that the
+ * disk refuses is tried again with the next, and on the way out.
+ */
 export function useRehearsal(firstTake: Take, earlierSteps: number): Rehearsal {
   const sceneId = firstTake.scene.id
   const dispatch = useAppDispatch()
+  const navigation = useNavigation()
   const loadKeptTake = useKeptTake(sceneId)
   const isReadOnly = useAppSelector((state) => selectIsReadOnly(state, sceneId))
   const [start, setStart] = useState<{ take: Take; pausedAtMs?: number }>({ take: firstTake })
   const [steps, setSteps] = useState(earlierSteps)
   // The queue's own count, which is right even when a render hasn't caught up.
-  const savedSteps = useRef(earlierSteps)
+  const queuedSteps = useRef(earlierSteps)
+  const unsaved = useRef<Step[]>([])
   const queue = useRef(Promise.resolve())
 
   const keep = useCallback(
-    (moves: Performance | null, alsoEdit?: (scene: Scene) => Scene) => {
+    (step?: Step) => {
       if (isReadOnly) return
       queue.current = queue.current.then(async () => {
-        const isKept = await dispatch(
-          keepMoves(sceneId, moves && hasEvents(moves) ? moves : null, alsoEdit)
-        )
-        if (isKept) setSteps(++savedSteps.current)
+        if (step) {
+          unsaved.current.push(step)
+          setSteps(++queuedSteps.current)
+        }
+        for (const { take, alsoEdit } of [...unsaved.current]) {
+          if (!(await dispatch(keepMoves(sceneId, movesToStore(take), alsoEdit)))) return
+          unsaved.current.shift()
+        }
       })
     },
     [dispatch, sceneId, isReadOnly]
   )
-  const set = useSet({ ...start, mode: 'play', onPerformed: keep })
+  const onPerformed = useCallback(
+    (performance: Performance) => keep({ take: { ...start.take, performance } }),
+    [keep, start.take]
+  )
+  const set = useSet({ ...start, mode: 'play', onPerformed })
   const { director } = set
 
   function pause(): Take {
@@ -59,11 +79,21 @@ export function useRehearsal(firstTake: Take, earlierSteps: number): Rehearsal {
   function reload(first?: () => void): void {
     queue.current = queue.current.then(async () => {
       first?.()
-      const take = await loadKeptTake()
+      const take = unsaved.current.at(-1)?.take ?? (await loadKeptTake())
       if (take)
         setStart({ take, pausedAtMs: hasEvents(take.performance) ? director.actionMs() : 0 })
     })
   }
+
+  const finish: Rehearsal['finish'] = async () => {
+    const take = pause()
+    keep()
+    await queue.current
+    return { take, isSaved: unsaved.current.length === 0 }
+  }
+
+  const leave = useEffectEvent(finish)
+  useEffect(() => navigation.addListener('beforeRemove', () => void leave()), [navigation])
 
   return {
     set,
@@ -72,28 +102,25 @@ export function useRehearsal(firstTake: Take, earlierSteps: number): Rehearsal {
     undo() {
       pause()
       reload(() => {
-        if (savedSteps.current === 0) return
-        setSteps(--savedSteps.current)
-        dispatch(undoEdit(sceneId))
+        if (queuedSteps.current === 0) return
+        setSteps(--queuedSteps.current)
+        if (!unsaved.current.pop()) dispatch(undoEdit(sceneId))
       })
     },
     startOver() {
-      pause()
-      keep(null)
+      keep({ take: { ...pause(), performance: EMPTY_PERFORMANCE } })
       reload()
     },
     deleteBlock(block) {
-      const take = pause()
+      const before = pause()
       // A line that plays by itself has no event to remove, so its cue goes.
       if (block.row === 'lines' && block.events.length === 0) {
-        keep(take.performance, (scene) => removeCue(scene, block.cueId))
-      } else keep(withoutBlock(take, block))
+        const alsoEdit = (scene: Scene): Scene => removeCue(scene, block.cueId)
+        const edited = { ...before, scene: alsoEdit(before.scene) }
+        keep({ take: { ...edited, performance: asKeptMoves(edited, before) }, alsoEdit })
+      } else keep({ take: { ...before, performance: withoutBlock(before, block) } })
       reload()
     },
-    async finish() {
-      const take = pause()
-      await queue.current
-      return take
-    },
+    finish,
   }
 }

@@ -155,6 +155,18 @@ describe('Play', () => {
     expect(performed[0].cuts).toEqual(take.performance.cuts)
   })
 
+  test('a shorter take of the last move shortens the moves, and any other keeps their length', () => {
+    const figures = { hero: [{ at: 50_000, kind: 'swing' }] }
+    const take = takeOf({ placements: DUELLISTS }, { durationMs: 60_000, figures })
+    const { director, performed } = direct('play', take)
+    for (const who of ['villain', 'hero']) {
+      director.send({ type: 'seek', ms: 3000 })
+      director.act(who, 'exit')
+    }
+    director.send({ type: 'stop' })
+    expect(performed).toMatchObject([{ durationMs: 60_000 }, { durationMs: 4700 }])
+  })
+
   test('watching keeps nothing, pauses at the end, and plays again from the start', () => {
     const { director, performed, wait } = direct('play', duelTake())
     expect([wait(9000), director.actionMs(), performed]).toEqual(['paused', 4000, []])
@@ -243,8 +255,9 @@ describe('kept moves', () => {
     ])
   })
 
-  test('a deleted figure takes its track with it', () => {
+  test('a deleted figure takes its track and its time with it', () => {
     const take = takeOf({ placements: [DUELLISTS[0]] }, duelTake().performance)
     expect(Object.keys(asKeptMoves(take).figures)).toEqual(['hero'])
+    expect(asKeptMoves(take).durationMs).toBe(3500)
   })
 })
