@@ -133,11 +133,25 @@ test('a scene whose pack is lost shows padlocks, and can be played but not chang
   expect(scene().trackId).toBeNull()
 })
 
-async function leaveWhileModelLoads() {
+async function openAndPhotograph() {
   const photograph = jest.spyOn(GLView, 'takeSnapshotAsync')
   const { services } = await openEditor()
   await layOut()
   await waitFor(() => expect(photograph).toHaveBeenCalledTimes(1))
+  return { photograph, services }
+}
+
+test('a new cast is photographed as Record covers the stage, before Android ends its context', async () => {
+  const { photograph } = await openAndPhotograph()
+  await press('Tavi on the stage')
+  const record = control('Record')
+  await press('Delete')
+  await act(async () => fireEvent.press(record))
+  expect(photograph.mock.calls.length).toBeGreaterThan(1)
+})
+
+async function leaveWhileModelLoads() {
+  const { photograph, services } = await openAndPhotograph()
   const { read } = services.assets
   let finishReading
   const reading = new Promise((resolve) => (finishReading = resolve))

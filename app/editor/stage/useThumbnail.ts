@@ -66,6 +66,8 @@ export function useThumbnail(scene: Scene, view: StageHandle | null, isLoading: 
     return () => clearTimeout(timer)
   }, [placements, isFocused, isForeground])
 
+  // Android ends a covered screen's GL context, so the way out from under it would be too late.
+  useEffect(() => navigation.addListener('blur', () => photograph()), [navigation])
   useEffect(() => navigation.addListener('beforeRemove', () => photograph()), [navigation])
 
   usePreventRemove(isLoading || wayOut !== null, ({ data }) => setWayOut(wayOut ?? data.action))
