@@ -2,6 +2,7 @@ import { NavigationBar } from 'expo-navigation-bar'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import type { ComponentType, ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
 import { I18nextProvider } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -15,7 +16,6 @@ import { BrowserPage } from './browser/BrowserPage'
 import { Navigator } from './navigation/Navigator'
 import { Notices } from './Notices'
 import { ScaledRoot } from './ScaledRoot'
-import { CrashGuard } from './startup/CrashGuard'
 import { createI18n } from './startup/createI18n'
 import { StartupMessage } from './startup/StartupMessage'
 import { useStartup } from './startup/useStartup'
@@ -25,11 +25,16 @@ function Content(): ReactElement | null {
   if (status === 'starting') return null
   if (status === 'openElsewhere') return <StartupMessage kind="alreadyOpen" />
   if (status === 'failed') return <StartupMessage kind="failed" onRetry={retry} />
+  // The store lives above this, so a screen that throws costs no work.
   return (
-    <CrashGuard>
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => (
+        <StartupMessage kind="failed" onRetry={resetErrorBoundary} />
+      )}
+    >
       <Navigator />
       <Notices />
-    </CrashGuard>
+    </ErrorBoundary>
   )
 }
 

@@ -11,6 +11,7 @@ export const COLORS = {
   scrim: '#120C4AC7',
   blue: '#126BE6',
   mint: '#5BE8A4',
+  paleMint: '#B6F7D7',
   soft: '#C8D1FA',
   brass: '#FFD25E',
   danger: '#FFA3B0',

@@ -7,7 +7,6 @@ import { usePreview } from './usePreview'
 interface AudioCheck {
   /** Null before the first check. It then follows the device. A browser's is always `unknown`. */
   result: 'muted' | 'audible' | 'unknown' | null
-  isPlaying: boolean
   check(): void
 }
 
@@ -19,7 +18,6 @@ export function useAudioCheck(): AudioCheck {
 
   return {
     result: hasChecked ? finding : null,
-    isPlaying: preview.playingId !== null,
     check() {
       const { id, audioPaths, durationMs, gain } = SOUND_EFFECTS.get('test-tone')
       // It tests the device, so it plays as speech, which neither slider turns down.

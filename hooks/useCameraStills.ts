@@ -10,11 +10,10 @@ const SETTLE_MS = 250
 
 export type CameraStills = Partial<Record<CameraSlot, string>>
 
-/** What each camera sees at `atMs`, as image uris. With no engine, the last stills stay. */
+/** What each camera sees as the action starts, as image uris. With no engine, the last stills stay. */
 export function useCameraStills(
   stage: RefObject<StageHandle | null>,
-  engine: Engine | null,
-  atMs = 0
+  engine: Engine | null
 ): CameraStills {
   const [stills, setStills] = useState<CameraStills>({})
 
@@ -22,9 +21,9 @@ export function useCameraStills(
     if (!engine) return undefined
     let isWanted = true
     const timer = setTimeout(async () => {
-      const frame = engine.frameAt(atMs)
+      const frame = engine.frameAt(0)
       for (const slot of CAMERA_SLOTS) {
-        const view = { ...frame, cameraSlot: slot, camera: engine.cameraAt(atMs, slot) }
+        const view = { ...frame, cameraSlot: slot, camera: engine.cameraAt(0, slot) }
         // A view that can't be photographed says so itself, and the old still stays.
         const jpeg = await stage.current
           ?.snapshot(view, STILL.width, STILL.height)
@@ -40,7 +39,7 @@ export function useCameraStills(
       isWanted = false
       clearTimeout(timer)
     }
-  }, [stage, engine, atMs])
+  }, [stage, engine])
 
   return stills
 }

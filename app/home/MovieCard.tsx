@@ -10,6 +10,7 @@ import { Text } from '@components/ui/Text'
 import type { Movie } from '@config/types/movie'
 import { SPACE } from '@constants/theme'
 import { useAppSelector } from '@hooks/useStore'
+import { PICTURE_ASPECT } from '@modules/cameras/projection'
 import { formatClock } from '@modules/text/clock'
 import { selectScene } from '@state/selectors'
 import { StoredPicture } from './StoredPicture'
@@ -29,7 +30,7 @@ export function MovieCard({ movie, posterHeight }: MovieCardProps): ReactElement
   const length = formatClock(movie.durationMs)
 
   return (
-    <View style={[styles.cell, { width: (posterHeight * 16) / 9 }]}>
+    <View style={[styles.cell, { width: posterHeight * PICTURE_ASPECT }]}>
       <Card
         label={t(isReady ? 'home.movie' : 'home.unfinishedMovie', { title, length })}
         accent={isReady ? 'brass' : 'quiet'}

@@ -10,6 +10,7 @@ import { Tool } from '@components/ui/Tool'
 import type { Scene } from '@config/types/scene'
 import { COLORS, OUTLINE, SPACE, TARGET } from '@constants/theme'
 import { useAppSelector } from '@hooks/useStore'
+import { PICTURE_ASPECT } from '@modules/cameras/projection'
 import { timeAgo } from '@modules/text/timeAgo'
 import { selectIsReadOnly } from '@state/selectors'
 import { StoredPicture } from './StoredPicture'
@@ -68,7 +69,7 @@ export const SceneCard = memo(function SceneCard({
 
 const styles = StyleSheet.create({
   cell: { margin: SPACE.m / 2 },
-  picture: { aspectRatio: 16 / 9, alignItems: 'flex-start', padding: 6 },
+  picture: { aspectRatio: PICTURE_ASPECT, alignItems: 'flex-start', padding: 6 },
   caption: {
     minHeight: TARGET,
     justifyContent: 'center',

@@ -11,6 +11,7 @@ import { useGate } from '@context/GateContext'
 import { useServices } from '@context/ServicesContext'
 import { useSound } from '@context/SoundContext'
 import { useAppDispatch } from '@hooks/useStore'
+import { useTask } from '@hooks/useTask'
 import { buyPack, restorePurchases } from '@state/workflows/purchases'
 import { NoStore } from './NoStore'
 
@@ -26,7 +27,7 @@ export function StoreActions({ pack, state }: StoreActionsProps): ReactElement {
   const sound = useSound()
   const { billing } = useServices()
   const [price, setPrice] = useState<string>()
-  const [isRestoring, setRestoring] = useState(false)
+  const restoring = useTask()
 
   useEffect(() => {
     // Without a price Buy still works, since the store's own sheet shows it.
@@ -38,12 +39,6 @@ export function StoreActions({ pack, state }: StoreActionsProps): ReactElement {
 
   async function buy(): Promise<void> {
     if (await dispatch(buyPack(pack.id))) sound.playEffect('success')
-  }
-
-  async function handleRestore(): Promise<void> {
-    setRestoring(true)
-    await dispatch(restorePurchases())
-    setRestoring(false)
   }
 
   if (state === 'owned')
@@ -62,15 +57,15 @@ export function StoreActions({ pack, state }: StoreActionsProps): ReactElement {
         tone="brass"
         size="large"
         busy={state === 'purchasing'}
-        disabled={isRestoring}
+        disabled={restoring.isBusy}
         onPress={() => askGrownUp(() => void buy())}
       />
       <Button
         label={t('packs.restore')}
         icon={RefreshCw}
-        busy={isRestoring}
+        busy={restoring.isBusy}
         disabled={state === 'purchasing'}
-        onPress={() => void handleRestore()}
+        onPress={() => restoring.run(() => dispatch(restorePurchases()))}
       />
     </>
   )

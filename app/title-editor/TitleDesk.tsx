@@ -13,6 +13,7 @@ import { useFocusInView } from '@components/ui/useFocusInView'
 import { Rescaled, Unscaled } from '@components/WindowScale'
 import { SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
+import { PICTURE_ASPECT } from '@modules/cameras/projection'
 import type { TitlePart } from '@modules/titles/roll'
 import { CrawlFields } from './CrawlFields'
 import { CreditFields } from './CreditFields'
@@ -37,7 +38,7 @@ interface TitleDeskProps {
 export function TitleDesk({ isReadOnly }: TitleDeskProps): ReactElement {
   const { t } = useTranslation()
   const { isLandscape, height, insets } = useLayout()
-  const widestPreview = ((height - insets.top - insets.bottom - ABOVE_PREVIEW) * 16) / 9
+  const widestPreview = (height - insets.top - insets.bottom - ABOVE_PREVIEW) * PICTURE_ASPECT
   const { submitForm } = useTitleForm()
   const [part, setPart] = useState<TitlePart>('crawl')
   const scrollRef = useAnimatedRef<Animated.ScrollView>()

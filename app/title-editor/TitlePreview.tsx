@@ -8,6 +8,7 @@ import { Panel } from '@components/ui/Panel'
 import { Pill } from '@components/ui/Pill'
 import { Text } from '@components/ui/Text'
 import { OUTLINE, RADIUS, SPACE } from '@constants/theme'
+import { PICTURE_ASPECT } from '@modules/cameras/projection'
 import { hasWords, isShown, withShown } from '@modules/scene/titles'
 import type { TitlePart } from '@modules/titles/roll'
 import { useTitleForm } from './TitleForm'
@@ -47,7 +48,7 @@ export function TitlePreview({ part }: TitlePreviewProps): ReactElement {
 const styles = StyleSheet.create({
   frame: { padding: 0 },
   picture: {
-    aspectRatio: 16 / 9,
+    aspectRatio: PICTURE_ASPECT,
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS.panel - OUTLINE,

@@ -7,8 +7,8 @@ import { WORLDS } from '@config/catalog/worlds'
 import type { World } from '@config/types/content'
 import { SPACE } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
-import { useAppDispatch, useAppSelector } from '@hooks/useStore'
-import { selectOwnedPackIds } from '@state/selectors'
+import { useLockedLast } from '@hooks/useLockedLast'
+import { useAppDispatch } from '@hooks/useStore'
 import { createScene } from '@state/workflows/scenes'
 import type { ScreenProps } from '../navigation/routes'
 import { WorldCard } from './WorldCard'
@@ -16,16 +16,13 @@ import { WorldCard } from './WorldCard'
 export function WorldPickerScreen({ navigation }: ScreenProps<'WorldPicker'>): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const ownedPackIds = useAppSelector(selectOwnedPackIds)
   const columns = useLayout().isLandscape ? 3 : 2
   const hasMadeScene = useRef(false)
+  const worlds = useLockedLast(WORLDS.all)
 
-  const isLocked = (world: World): boolean => !ownedPackIds.includes(world.packId)
-  const worlds = [...WORLDS.all.filter((world) => !isLocked(world)), ...WORLDS.all.filter(isLocked)]
-
-  function handlePick(world: World): void {
+  function handlePick(world: World, isLocked: boolean): void {
     if (hasMadeScene.current || !navigation.isFocused()) return
-    if (isLocked(world)) return navigation.navigate('PackDetail', { packId: world.packId })
+    if (isLocked) return navigation.navigate('PackDetail', { packId: world.packId })
     const sceneId = dispatch(createScene(world.id))
     if (!sceneId) return
     hasMadeScene.current = true
@@ -36,12 +33,12 @@ export function WorldPickerScreen({ navigation }: ScreenProps<'WorldPicker'>): R
     <Screen title={t('worldPicker.title')}>
       {inRows(worlds, columns).map((row, index) => (
         <View key={index} style={styles.row}>
-          {row.map((world) => (
+          {row.map(({ item: world, isLocked }) => (
             <WorldCard
               key={world.id}
               world={world}
-              isLocked={isLocked(world)}
-              onPress={() => handlePick(world)}
+              isLocked={isLocked}
+              onPress={() => handlePick(world, isLocked)}
             />
           ))}
         </View>

@@ -10,11 +10,10 @@ import { SafeArea } from './SafeArea'
 import { Text } from './Text'
 
 interface BackDiscProps {
-  onBack?(): void
   style?: StyleProp<ViewStyle>
 }
 
-export function BackDisc({ onBack, style }: BackDiscProps): ReactElement {
+export function BackDisc({ style }: BackDiscProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -22,7 +21,7 @@ export function BackDisc({ onBack, style }: BackDiscProps): ReactElement {
       label={t('common.back')}
       icon={ArrowLeft}
       size={56}
-      onPress={onBack ?? navigation.goBack}
+      onPress={navigation.goBack}
       style={style}
     />
   )
@@ -30,15 +29,14 @@ export function BackDisc({ onBack, style }: BackDiscProps): ReactElement {
 
 interface ScreenHeaderProps {
   title: string
-  onBack?(): void
   /** Sits at the far end. */
   action?: ReactNode
 }
 
-export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <BackDisc onBack={onBack} />
+      <BackDisc />
       <Text
         role="heading"
         type={title.length > 15 ? 'title' : 'display'}
@@ -61,7 +59,6 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 /** Art to the edges, content inside the safe area, and a header if it has a title. */
 export function Screen({
   title,
-  onBack,
   action,
   backdrop = <Backdrop />,
   style,
@@ -71,7 +68,7 @@ export function Screen({
     <View style={styles.screen}>
       {backdrop}
       <SafeArea style={[styles.content, style]}>
-        {title ? <ScreenHeader title={title} onBack={onBack} action={action} /> : null}
+        {title ? <ScreenHeader title={title} action={action} /> : null}
         {children}
       </SafeArea>
     </View>

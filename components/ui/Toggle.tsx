@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.quiet,
     backgroundColor: COLORS.ink,
   },
-  trackOn: { alignItems: 'flex-end', borderColor: '#B6F7D7', backgroundColor: COLORS.mint },
+  trackOn: { alignItems: 'flex-end', borderColor: COLORS.paleMint, backgroundColor: COLORS.mint },
   knob: {
     width: 26,
     height: 26,

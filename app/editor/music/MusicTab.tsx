@@ -8,12 +8,10 @@ import { TrackIcon } from '@components/TrackIcon'
 import { IconTile } from '@components/ui/IconTile'
 import { PACKS } from '@config/catalog/packs'
 import { TRACKS } from '@config/catalog/tracks'
-import type { Track } from '@config/types/content'
 import { SPACE } from '@constants/theme'
-import { useAppSelector } from '@hooks/useStore'
+import { useLockedLast } from '@hooks/useLockedLast'
 import { useTrackPreview } from '@hooks/useTrackPreview'
 import { formatClock } from '@modules/text/clock'
-import { selectOwnedPackIds } from '@state/selectors'
 import { useEditor } from '../EditorContext'
 import { useEdit } from '../useEdit'
 import { MusicRow } from './MusicRow'
@@ -23,11 +21,8 @@ export function MusicTab(): ReactElement {
   const { scene } = useEditor()
   const edit = useEdit()
   const navigation = useNavigation()
-  const ownedPackIds = useAppSelector(selectOwnedPackIds)
   const { playingId, isLoading, toggle } = useTrackPreview()
-
-  const isLocked = ({ packId }: Track): boolean => !ownedPackIds.includes(packId)
-  const tracks = [...TRACKS.all.filter((track) => !isLocked(track)), ...TRACKS.all.filter(isLocked)]
+  const tracks = useLockedLast(TRACKS.all)
 
   function choose(trackId: string | null): void {
     if (trackId !== scene.trackId) edit((before) => ({ ...before, trackId }))
@@ -42,17 +37,17 @@ export function MusicTab(): ReactElement {
           isChosen={scene.trackId === null}
           onChoose={() => choose(null)}
         />
-        {tracks.map((track) => (
+        {tracks.map(({ item: track, isLocked }) => (
           <MusicRow
             key={track.id}
             name={t(track.titleKey)}
             icon={<TrackIcon trackId={track.id} />}
             length={formatClock(track.durationMs)}
-            lockedIn={isLocked(track) ? t(PACKS.get(track.packId).nameKey) : undefined}
+            lockedIn={isLocked ? t(PACKS.get(track.packId).nameKey) : undefined}
             isChosen={track.id === scene.trackId}
             isSounding={track.id === playingId && !isLoading}
             onChoose={() =>
-              isLocked(track)
+              isLocked
                 ? navigation.navigate('PackDetail', { packId: track.packId })
                 : choose(track.id)
             }

@@ -14,9 +14,8 @@ import { MAX_PLACEMENTS } from '@config/limits'
 import type { ModelKind } from '@config/types/content'
 import { OUTLINE, SPACE, TARGET } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
-import { useAppSelector } from '@hooks/useStore'
+import { useLockedLast } from '@hooks/useLockedLast'
 import type { ViewSize } from '@stage/types'
-import { selectOwnedPackIds } from '@state/selectors'
 import { useEditor } from '../EditorContext'
 import type { EditorLayout } from '../editorLayout'
 import { useStage } from '../stage/StageContext'
@@ -45,14 +44,12 @@ export function Palette({ kinds, filter, onFilter }: PaletteProps): ReactElement
   const { scene, readOnly } = useEditor()
   const { layout } = useStage()
   const { isLandscape } = useLayout()
-  const ownedPackIds = useAppSelector(selectOwnedPackIds)
   const worldPackId = WORLDS.get(scene.worldId).packId
-  const cards = MODELS.all
-    .filter(
+  const models = useLockedLast(
+    MODELS.all.filter(
       ({ kind, packId }) => kinds.includes(kind) && (filter === 'all' || packId === worldPackId)
     )
-    .map((model) => ({ model, locked: !ownedPackIds.includes(model.packId) }))
-    .sort((one, other) => Number(one.locked) - Number(other.locked))
+  )
   const size = isLandscape ? gridCard(layout) : ROW_CARD
   const Scroll = isLandscape ? ScrollView : SideScroll
   const placed = scene.placements.length
@@ -86,8 +83,8 @@ export function Palette({ kinds, filter, onFilter }: PaletteProps): ReactElement
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.cards, isLandscape && styles.grid]}
       >
-        {cards.map((card) => (
-          <ModelCard key={card.model.id} {...card} size={size} />
+        {models.map(({ item, isLocked }) => (
+          <ModelCard key={item.id} model={item} locked={isLocked} size={size} />
         ))}
       </Scroll>
     </>

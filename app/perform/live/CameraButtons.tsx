@@ -12,7 +12,7 @@ import { Text } from '@components/ui/Text'
 import { WORLDS } from '@config/catalog/worlds'
 import { SPACE } from '@constants/theme'
 import { slotAt } from '@modules/cameras/cuts'
-import { useDirected } from './useDirector'
+import { useDirected } from './useDirected'
 import type { LiveSet } from './useSet'
 
 interface CameraButtonsProps {

@@ -9,7 +9,7 @@ import { Text } from '@components/ui/Text'
 import { Tool } from '@components/ui/Tool'
 import { SPACE } from '@constants/theme'
 import type { CastMember } from '@modules/performance/cast'
-import { useDirected } from './useDirector'
+import { useDirected } from './useDirected'
 import type { LiveSet } from './useSet'
 
 interface CastControlProps {

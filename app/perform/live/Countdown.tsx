@@ -7,7 +7,7 @@ import { useSound } from '@context/SoundContext'
 import { useHaptics } from '@hooks/useHaptics'
 import type { Director } from '@modules/directing/director'
 import { COUNTDOWN_MS } from '@modules/directing/shoot'
-import { useDirected } from './useDirector'
+import { useDirected } from './useDirected'
 
 const SIZE = 132
 

@@ -15,7 +15,7 @@ import { lineAt } from '@modules/performance/lines'
 import type { StagePicture } from '@stage/types'
 import { Countdown } from './Countdown'
 import { FigureDrags } from './FigureDrags'
-import { useDirected } from './useDirector'
+import { useDirected } from './useDirected'
 import type { LiveSet } from './useSet'
 
 interface LivePictureProps {

@@ -11,7 +11,7 @@ import { Text } from '@components/ui/Text'
 import { RADIUS, SPACE } from '@constants/theme'
 import type { Director } from '@modules/directing/director'
 import { nextCue } from '@modules/directing/pass'
-import { useDirected } from './useDirector'
+import { useDirected } from './useDirected'
 
 interface NextLineButtonProps {
   director: Director

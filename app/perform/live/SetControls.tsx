@@ -5,7 +5,7 @@ import { SPACE } from '@constants/theme'
 import { CameraButtons } from './CameraButtons'
 import { CastFaces, StarActions } from './CastControls'
 import { NextLineButton } from './NextLineButton'
-import { useIsSmallPhone } from './SetLayout'
+import { useIsSmallPhone } from './useIsSmallPhone'
 import type { LiveSet } from './useSet'
 
 interface SetControlsProps {

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore } from 'react'
+import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 import { AppState } from 'react-native'
 import type { Performance, Take } from '@config/types/performance'
 import { useLiveSound } from '@hooks/useLiveSound'
 import { useStayAwake } from '@hooks/useStayAwake'
 import { Director } from '@modules/directing/director'
 import type { ShootMode } from '@modules/directing/shoot'
+import { useDirected } from './useDirected'
 
 const clock = (): number => Math.round(performance.now())
 
@@ -73,9 +74,4 @@ export function useDirector({
   }, [director])
 
   return director
-}
-
-/** Renders again only when what `read` returns has changed, though the director moves every frame. */
-export function useDirected<Value>(director: Director, read: () => Value): Value {
-  return useSyncExternalStore(director.subscribe, read)
 }

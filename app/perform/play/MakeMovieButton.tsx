@@ -10,7 +10,7 @@ import { Tool } from '@components/ui/Tool'
 import { useLayout } from '@hooks/useLayout'
 import { formatClock } from '@modules/text/clock'
 import { maxActionMs } from '@modules/titles/timing'
-import { useIsSmallPhone } from '../live/SetLayout'
+import { useIsSmallPhone } from '../live/useIsSmallPhone'
 import { NoRoomDialog } from '../NoRoomDialog'
 import type { MovieMaking } from './useMovieMaking'
 

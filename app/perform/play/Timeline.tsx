@@ -22,7 +22,7 @@ import {
 } from '@modules/directing/blocks'
 import { clamp } from '@modules/math/scalar'
 import { formatClock } from '@modules/text/clock'
-import { useDirected } from '../live/useDirector'
+import { useDirected } from '../live/useDirected'
 import type { LiveSet } from '../live/useSet'
 import { Playhead } from './Playhead'
 import { HEAD_WIDTH, ROW_HEIGHT, TimelineRow } from './TimelineRow'

@@ -17,8 +17,8 @@ import { Tool } from '@components/ui/Tool'
 import { RADIUS, SPACE, TARGET } from '@constants/theme'
 import { useLayout } from '@hooks/useLayout'
 import type { Director } from '@modules/directing/director'
-import { useIsSmallPhone } from '../live/SetLayout'
-import { useDirected } from '../live/useDirector'
+import { useDirected } from '../live/useDirected'
+import { useIsSmallPhone } from '../live/useIsSmallPhone'
 
 interface TransportProps {
   director: Director

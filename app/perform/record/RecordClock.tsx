@@ -10,7 +10,7 @@ import { Text } from '@components/ui/Text'
 import { COLORS, RADIUS, SPACE } from '@constants/theme'
 import type { Director } from '@modules/directing/director'
 import { formatClock } from '@modules/text/clock'
-import { useDirected } from '../live/useDirector'
+import { useDirected } from '../live/useDirected'
 
 interface ClockProps {
   director: Director
