@@ -72,6 +72,13 @@ describe('the HTTP client', () => {
     await expect(links.upload('movie.mp4', options)).rejects.toThrow('expiresAt')
   })
 
+  it('rejects an upload whose connection drops on its way', async () => {
+    stranger.once('request', (request) => request.once('data', () => request.socket.destroy()))
+    const options = { signal: new AbortController().signal, onProgress() {} }
+    const links = createLinkClient(`${strangerUrl}/201`, files)
+    await expect(links.upload('movie.mp4', options)).rejects.toThrow('link server failed')
+  })
+
   it.each([200, 404, 502])('does not take status %i for a finished delete', async (status) => {
     const links = createLinkClient(`${strangerUrl}/${status}`, files)
     await expect(links.remove('id')).rejects.toThrow(`status ${status}`)
