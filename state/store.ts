@@ -9,6 +9,7 @@ import type { FilePath } from '@services/files'
 import type { Services } from '@services/services'
 import { type Archive, createArchive } from './persistence/archive'
 import { type Autosave, createAutosave } from './persistence/autosave'
+import { type Backups, createBackups } from './persistence/backups'
 import { saveChanges } from './persistence/saveChanges'
 import { saveFailed } from './persistence/saveFailed'
 import { reducer, type RootState } from './reducer'
@@ -16,6 +17,7 @@ import { reducer, type RootState } from './reducer'
 interface WorkflowTools extends Services {
   archive: Archive
   autosave: Autosave
+  backups: Backups
   /** Every path handed out since launch. The sweep leaves these alone. */
   newPaths: Set<FilePath>
 }
@@ -26,9 +28,10 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, WorkflowToo
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>
 
 export function createStore(services: Services): AppStore {
-  const archive = createArchive(services.records)
+  const backups = createBackups(services.files)
+  const archive = createArchive(services.records, backups)
   const autosave = createAutosave(archive, (error) => store.dispatch(saveFailed(error)))
-  const tools: WorkflowTools = { ...services, archive, autosave, newPaths: new Set() }
+  const tools: WorkflowTools = { ...services, archive, autosave, backups, newPaths: new Set() }
   const store: AppStore = configureStore({
     reducer,
     middleware: (defaults) =>

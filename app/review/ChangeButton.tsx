@@ -8,7 +8,7 @@ import type { Movie } from '@config/types/movie'
 import { useAppDispatch } from '@hooks/useStore'
 import { noticeShown } from '@state/slices/noticeSlice'
 import { keepMoves } from '@state/workflows/moves'
-import { loadTake } from '@state/workflows/movies'
+import { openTake } from '@state/workflows/movies'
 import type { ScreenProps } from '../navigation/routes'
 
 interface ChangeButtonProps {
@@ -25,8 +25,11 @@ export function ChangeButton({ movie: { id, sceneId }, style }: ChangeButtonProp
 
   async function handlePress(): Promise<void> {
     setIsBusy(true)
-    const take = await dispatch(loadTake(id))
-    if (!take) dispatch(noticeShown({ key: 'review.movesLost' }))
+    const { data: take, problem } = await dispatch(openTake(id))
+    if (!take)
+      dispatch(
+        noticeShown({ key: problem === 'newer' ? 'storage.movesNewer' : 'review.movesLost' })
+      )
     if (take && (await dispatch(keepMoves(sceneId, take.performance)))) {
       navigation.replace('Perform', { sceneId, mode: 'play', hasNewMoves: true })
     } else {

@@ -1,6 +1,6 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@components/ui/Button'
@@ -13,7 +13,8 @@ import type { Scene } from '@config/types/scene'
 import { COLORS, SPACE } from '@constants/theme'
 import { useFileUri } from '@hooks/useFileUri'
 import { useAppDispatch } from '@hooks/useStore'
-import { retryMovie } from '@state/workflows/movies'
+import type { Unreadable } from '@modules/storage/envelope'
+import { openTake, retryMovie } from '@state/workflows/movies'
 import { DiscardButton } from './DiscardButton'
 import { FlyingShip } from './ReviewArt'
 import { ReviewLayout } from './ReviewLayout'
@@ -25,15 +26,30 @@ interface FailedMovieProps {
   trouble: RenderFailure | 'unplayable'
 }
 
+/** `missingFile` is stored for a lost video and for any take that won't open, so the take tells which. */
+function causeOf(trouble: FailedMovieProps['trouble'], takeProblem?: Unreadable): string {
+  if (takeProblem === 'newer') return 'newer'
+  return trouble === 'missingFile' && !takeProblem ? 'unplayable' : trouble
+}
+
 export function FailedMovie({ movie, scene, trouble }: FailedMovieProps): ReactElement {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { uri } = useFileUri(scene.thumbnailPath)
+  const [takeProblem, setTakeProblem] = useState<Unreadable>()
+  const cause = causeOf(trouble, takeProblem)
+
+  useEffect(() => {
+    void dispatch(openTake(movie.id)).then(({ problem }) => {
+      if (problem) setTakeProblem(problem)
+    })
+  }, [dispatch, movie.id])
+
   return (
     <ReviewLayout
       title={t('review.failed.title')}
-      heading={t(`review.trouble.${trouble}.heading`)}
-      detail={t(`review.trouble.${trouble}.detail`)}
+      heading={t(`review.trouble.${cause}.heading`)}
+      detail={t(`review.trouble.${cause}.detail`)}
       accent="quiet"
       art={<FlyingShip />}
       picture={

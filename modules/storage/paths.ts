@@ -1,4 +1,5 @@
 export const SCENES_FOLDER = 'scenes'
+export const BACKUPS_FOLDER = 'backups'
 
 const ENDINGS = {
   clip: 'wav',
@@ -19,6 +20,11 @@ export function sceneFilePath(sceneId: string, kind: SceneFileKind, fileId: stri
   return `${sceneFolder(sceneId)}/${fileId}.${ENDINGS[kind]}`
 }
 
+export function backupPath(sceneId: string): string {
+  return `${BACKUPS_FOLDER}/${sceneId}`
+}
+
+/** Of a backup too. */
 export function sceneIdOfFile(path: string): string {
   return path.split('/')[1]
 }

@@ -7,14 +7,9 @@ export function hasLiveLink({ shareUrl, shareExpiresAt }: Movie, nowMs: number):
 }
 
 /** What must change in a movie that an earlier run left behind, or null if nothing. */
-export function movieRepair(
-  movie: Movie,
-  nowMs: number,
-  uploadDeletes: readonly string[]
-): Partial<Movie> | null {
+export function movieRepair(movie: Movie, uploadDeletes: readonly string[]): Partial<Movie> | null {
   const wasCutOff = movie.state === 'rendering'
-  const linkIsGone =
-    movie.shareId !== null && (!hasLiveLink(movie, nowMs) || uploadDeletes.includes(movie.shareId))
+  const linkIsGone = movie.shareId !== null && uploadDeletes.includes(movie.shareId)
   if (!wasCutOff && !linkIsGone) return null
   return {
     ...(wasCutOff && { state: 'failed', failure: 'interrupted' }),

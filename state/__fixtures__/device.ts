@@ -3,6 +3,7 @@ import type { Performance } from '@config/types/performance'
 import type { Placement, Scene } from '@config/types/scene'
 import { makeTake } from '@modules/performance/take'
 import type { SceneRecord } from '@modules/storage/sceneSchema'
+import type { Files } from '@services/files'
 import type { Services } from '@services/services'
 import { createMemoryFiles } from '@test/stand-ins/memoryFiles'
 import { createMemoryLinks } from '@test/stand-ins/memoryLinks'
@@ -15,6 +16,7 @@ import { keepMoves } from '../workflows/moves'
 import { createMovie, finishMovie, keepLink } from '../workflows/movies'
 import { flushSaves, saveSceneFile } from '../workflows/saving'
 import { createScene, saveThumbnail } from '../workflows/scenes'
+import format1 from './format1.json'
 
 /** What outlives the app: its storage and the link server. */
 export function createDevice(languages = ['en']) {
@@ -24,6 +26,17 @@ export function createDevice(languages = ['en']) {
     links: createMemoryLinks(),
     system: { newId: () => randomUUID(), languages: () => languages },
   }
+}
+
+export function format1Device() {
+  const device = createDevice()
+  for (const [key, row] of Object.entries(format1.records))
+    device.records.rows.set(key, JSON.stringify(row))
+  for (const [path, file] of Object.entries(format1.files)) {
+    const bytes = Array.isArray(file) ? file : new TextEncoder().encode(JSON.stringify(file))
+    device.files.contents.set(path, new Uint8Array(bytes))
+  }
+  return device
 }
 
 export type Device = ReturnType<typeof createDevice>
@@ -142,16 +155,30 @@ export function filesNeededBy({ scene, movies }: SceneRecord) {
   ].flat()
 }
 
-/** Makes calls to a method wait until `open` is called. `reached` resolves at the first call. */
+export const fromNewerVersion = (text: string) => text.replace('"format":1', '"format":2')
+
+/** Rewrites a file's text, and gives its new bytes. */
+export async function spoilFile(files: Files, path: string, spoil: (text: string) => string) {
+  const text = new TextDecoder().decode(await files.read(path))
+  await files.write(path, new TextEncoder().encode(spoil(text)))
+  return files.read(path)
+}
+
+/**
+ * Makes calls to a method, or only those for paths in `folder`, wait until `open` is called.
+ * `reached` resolves at the first of them.
+ */
 export function hold<Name extends string>(
   service: Record<Name, (...args: never[]) => Promise<unknown>>,
-  name: Name
+  name: Name,
+  folder = ''
 ) {
   const original = service[name]
   let open!: () => void
   const opened = new Promise<void>((resolve) => (open = resolve))
   const reached = new Promise<void>((resolve) => {
     service[name] = async (...args) => {
+      if (!String(args[0]).startsWith(folder)) return original(...args)
       resolve()
       await opened
       return original(...args)

@@ -1,4 +1,5 @@
 import { hold, start } from '../__fixtures__/device'
+import { settingsChanged } from '../slices/settingsSlice'
 import { flushSaves } from '../workflows/saving'
 import { createScene, deleteScene, renameScene } from '../workflows/scenes'
 
@@ -64,4 +65,11 @@ it('says that the disk is full, keeps the last good save, and catches up with th
   app.dispatch(renameScene(otherId, 'another'))
   await jest.runAllTimersAsync()
   expect(await storedTitle()).toBe('unsaved')
+})
+
+it('never lets a record shrink to where iOS deletes it before storing it again', async () => {
+  const { app, records } = await quietApp()
+  app.dispatch(settingsChanged({ haptics: false }))
+  await app.dispatch(flushSaves())
+  expect([...records.rows.values()].map(({ length }) => length > 1024)).toEqual([true, true, true])
 })

@@ -80,7 +80,7 @@ describe('rules', () => {
     expect(await app.dispatch(keepMoves(id, MOVES))).toBe(false)
     expect(await app.dispatch(createMovie(makeTake(app.scene(id), MOVES, 'en', String)))).toBeNull()
     expect(app.notice()).toBe('rules.readOnly')
-    expect(app.device.files.contents.size).toBe(0)
+    expect(await app.device.files.list('scenes')).toEqual([])
 
     app.dispatch(renameScene(id, 'Still mine'))
     expect(app.scene(id)).toMatchObject({ title: 'Still mine', trackId: 'heroes-march' })

@@ -6,12 +6,14 @@ import { makeTake } from '@modules/performance/take'
 import {
   addFinishedScene,
   addVoice,
-  createDevice,
   filesNeededBy,
+  format1Device,
+  fromNewerVersion,
   hold,
   launchOn,
   MOVES,
   restart,
+  spoilFile,
   start,
   VOICE,
 } from '../__fixtures__/device'
@@ -26,18 +28,6 @@ import { discardMovie, keepLink, loadTake, retryMovie } from '../workflows/movie
 import { duplicateScene } from '../workflows/scenes'
 
 const cutOff = (text) => text.slice(0, text.length / 2)
-const fromNewerVersion = (text) => text.replace('"format":1', '"format":2')
-
-function format1Device() {
-  const device = createDevice()
-  for (const [key, row] of Object.entries(format1.records))
-    device.records.rows.set(key, JSON.stringify(row))
-  for (const [path, file] of Object.entries(format1.files)) {
-    const bytes = Array.isArray(file) ? file : new TextEncoder().encode(JSON.stringify(file))
-    device.files.contents.set(path, new Uint8Array(bytes))
-  }
-  return device
-}
 
 it('opens everything that was stored as format 1', async () => {
   const device = format1Device()
@@ -54,7 +44,7 @@ it('opens everything that was stored as format 1', async () => {
     format1.files[scene.performancePath].data
   )
   expect(await app.dispatch(loadTake(movie.id))).toEqual(format1.files[movie.takePath].data)
-  expect([...device.files.contents.keys()]).toEqual(Object.keys(format1.files))
+  expect(await device.files.list('scenes')).toEqual(Object.keys(format1.files))
 })
 
 describe('repairs', () => {
@@ -77,6 +67,19 @@ describe('repairs', () => {
       'fire-and-frost': 'locked',
       eclipse: 'owned',
     })
+  })
+
+  it('deletes the upload of a link that has expired by this clock, however late', async () => {
+    const app = await start()
+    const { links } = app.device
+    const { movieId, link } = await addFinishedScene(app)
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(link.expiresAt) + 1)
+    links.outcome = 'refuse'
+    const offline = await restart(app)
+    clock.mockRestore()
+    links.outcome = 'succeed'
+    await restart(offline)
+    expect([offline.movie(movieId).shareId, links.uploads]).toEqual([null, []])
   })
 
   it('offers Retry for a movie whose video is gone', async () => {
@@ -149,6 +152,22 @@ describe('what cannot be read', () => {
     expect([next.notice(), await files.read(filePath)]).toEqual(['storage.movesUnreadable', VOICE])
   })
 
+  it('moves from a newer version ask for an update, and are neither replaced nor swept', async () => {
+    const first = await start()
+    const { files } = first.device
+    const { sceneId } = await addFinishedScene(first)
+    const path = first.scene(sceneId).performancePath
+    const newer = await spoilFile(files, path, fromNewerVersion)
+
+    const app = await restart(first)
+    expect(await app.dispatch(loadKeptMoves(sceneId))).toBe(EMPTY_PERFORMANCE)
+    expect(app.notice()).toBe('storage.movesNewer')
+    for (const moves of [MOVES, null])
+      expect(await app.dispatch(keepMoves(sceneId, moves))).toBe(false)
+    expect((await restart(app)).scene(sceneId).performancePath).toBe(path)
+    expect(await files.read(path)).toEqual(newer)
+  })
+
   it('storage that will not open stops the launch before it sweeps anything', async () => {
     const device = format1Device()
     device.records.getAllKeys = () => Promise.reject(new Error('Database Error'))
@@ -189,14 +208,14 @@ describe('the sweep', () => {
     await app.dispatch(discardMovie(movieId))
     await app.device.files.write('scenes/nobody/voice.wav', VOICE)
     await restart(app)
-    expect([...app.device.files.contents.keys()]).toEqual([app.scene(sceneId).thumbnailPath])
+    expect(await app.device.files.list('scenes')).toEqual([app.scene(sceneId).thumbnailPath])
   })
 
   it('spares files that are made, or that Undo comes to need, while it runs', async () => {
     const first = await start()
     const { device } = first
     const { sceneId } = await addFinishedScene(first)
-    const listing = hold(device.files, 'list')
+    const listing = hold(device.files, 'list', 'scenes')
     const app = await launchOn(device)
     await addVoice(app, sceneId)
     await app.dispatch(keepMoves(sceneId, null))

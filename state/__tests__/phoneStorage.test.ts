@@ -68,8 +68,10 @@ it('opens every file after the document folder moves', async () => {
   disk.moveDocuments('file:///containers/second/Documents')
   const app = await startPhone()
   const opened = await Promise.all(
-    filesNeededBy(app.getState().scenes[sceneId]).map(app.device.files.uri)
+    [...filesNeededBy(app.getState().scenes[sceneId]), `backups/${sceneId}`].map(
+      app.device.files.uri
+    )
   )
-  expect(opened).toHaveLength(6)
+  expect(opened).toHaveLength(7)
   expect(opened.map(({ uri }) => uri).sort()).toEqual([...disk.files.keys()].sort())
 })

@@ -79,7 +79,7 @@ describe('duplicating', () => {
 
   it('leaves nothing if the original is deleted meanwhile', async () => {
     const { app, sceneId, files } = await withScene()
-    const writing = hold(files, 'write')
+    const writing = hold(files, 'write', 'scenes')
     const copying = app.dispatch(duplicateScene(sceneId))
     await writing.reached
     await app.dispatch(deleteScene(sceneId))
@@ -102,8 +102,8 @@ describe('deleting a scene', () => {
     const { app, sceneId, files, records, links } = await withScene()
     const other = await addFinishedScene(app)
     await app.dispatch(deleteScene(sceneId))
-    expect([...records.rows].join()).not.toContain(sceneId)
-    expect([...files.contents.keys()].sort()).toEqual(
+    expect([...records.rows, ...files.contents.keys()].join()).not.toContain(sceneId)
+    expect((await files.list('scenes')).sort()).toEqual(
       filesNeededBy(app.getState().scenes[other.sceneId]).sort()
     )
     expect(links.uploads.map(({ id }) => id)).toEqual([other.link.id])
@@ -139,7 +139,7 @@ describe('deleting a scene', () => {
 
   it('takes away a thumbnail and an upload that arrive too late', async () => {
     const { app, sceneId, movieId, files, links } = await withScene()
-    const writing = hold(files, 'write')
+    const writing = hold(files, 'write', 'scenes')
     const saving = app.dispatch(saveThumbnail(sceneId, VOICE))
     await app.dispatch(deleteScene(sceneId))
     writing.open()
@@ -169,7 +169,7 @@ describe('movies', () => {
     await app.dispatch(discardMovie(movieId))
     const record = app.getState().scenes[sceneId]
     expect([record.movies, links.uploads]).toEqual([[], []])
-    expect([...files.contents.keys()].sort()).toEqual(filesNeededBy(record).sort())
+    expect((await files.list('scenes')).sort()).toEqual(filesNeededBy(record).sort())
   })
 
   it.each([

@@ -4,13 +4,17 @@ import {
   type DeviceRecordName,
 } from '@modules/storage/deviceSchemas'
 import { seal, unseal } from '@modules/storage/envelope'
-import { sceneRecordSchema } from '@modules/storage/sceneSchema'
+import { type SceneRecord, sceneRecordSchema } from '@modules/storage/sceneSchema'
 import type { Records } from '@services/records'
 import type { StoredData } from '../lifecycle'
+import type { Backups } from './backups'
+import { addStoredScene } from './storedScenes'
 
 const NAMESPACE = 'scenonaut/'
 const SCENE = 'scene/'
 const SPARE = '/spare'
+/** When a record shrinks below this, iOS deletes the old one before it stores the new. */
+const SHORTEST_RECORD = 1025
 
 export type RecordName = DeviceRecordName | `${typeof SCENE}${string}`
 
@@ -25,7 +29,7 @@ export interface Archive {
   removeAllScenes(): Promise<void>
 }
 
-export function createArchive(records: Records): Archive {
+export function createArchive(records: Records, backups: Backups): Archive {
   const spareKeys = new Map<RecordName, string>()
 
   const keysUnder = async (prefix: string): Promise<string[]> =>
@@ -53,10 +57,7 @@ export function createArchive(records: Records): Archive {
       for (const [key, text] of rows) {
         if (!key.startsWith(NAMESPACE + SCENE)) continue
         const sceneId = key.slice((NAMESPACE + SCENE).length)
-        const { data, problem } = unseal(text ?? '', sceneRecordSchema)
-        // Immer doesn't look inside what is frozen, which spares a walk through every scene.
-        if (data?.scene.id === sceneId) stored.scenes[sceneId] = Object.freeze(data)
-        else stored.setAside[sceneId] = problem ?? 'damaged'
+        addStoredScene(stored, sceneId, unseal(text ?? '', sceneRecordSchema))
       }
 
       DEVICE_RECORD_NAMES.forEach(<Name extends DeviceRecordName>(name: Name) => {
@@ -69,12 +70,24 @@ export function createArchive(records: Records): Archive {
       return stored
     },
 
-    write(name, data) {
+    async write(name, data) {
       const key = spareKeys.get(name) ?? NAMESPACE + name
-      return data === undefined ? records.multiRemove([key]) : records.setItem(key, seal(data))
+      const isScene = name.startsWith(SCENE)
+      if (data === undefined) {
+        // Either one alone keeps the scene, so they go together and before any of its files.
+        await Promise.all([
+          records.multiRemove([key]),
+          isScene && backups.remove(name.slice(SCENE.length)),
+        ])
+        return
+      }
+      await records.setItem(key, seal(data).padEnd(SHORTEST_RECORD))
+      // A page that is closing still writes its next record, but would never see a file finish.
+      if (isScene) void backups.save(data as SceneRecord)
     },
 
     async removeAllScenes() {
+      await backups.removeAll()
       const keys = await keysUnder(NAMESPACE + SCENE)
       if (keys.length > 0) await records.multiRemove(keys)
     },

@@ -1,6 +1,6 @@
 import { isAnyOf, type Middleware } from '@reduxjs/toolkit'
 import { DEVICE_RECORD_NAMES } from '@modules/storage/deviceSchemas'
-import { dataErased, dataLoaded } from '../lifecycle'
+import { dataErased, dataLoaded, scenesRestored } from '../lifecycle'
 import type { RootState } from '../reducer'
 import { sceneSlice } from '../slices/sceneSlice'
 import { sceneRecordName } from './archive'
@@ -10,6 +10,7 @@ const isSceneAction = isAnyOf(...Object.values(sceneSlice.actions))
 
 function changedSceneIds(action: unknown, before: RootState): string[] {
   if (isSceneAction(action)) return [action.payload.sceneId]
+  if (scenesRestored.match(action)) return Object.keys(action.payload.scenes)
   return dataErased.match(action) ? Object.keys(before.scenes) : []
 }
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { Movie } from '@config/types/movie'
 import type { Scene } from '@config/types/scene'
 import type { SceneRecord } from '@modules/storage/sceneSchema'
-import { dataErased, dataLoaded } from '../lifecycle'
+import { dataErased, dataLoaded, scenesRestored } from '../lifecycle'
 
 /** Every action names its scene, which tells autosave what to write without a search. */
 export type SceneAction<Details = unknown> = PayloadAction<{ sceneId: string } & Details>
@@ -37,6 +37,9 @@ export const sceneSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(dataLoaded, (_, { payload }) => payload.scenes)
+    builder.addCase(scenesRestored, (records, { payload }) =>
+      Object.assign(records, payload.scenes)
+    )
     builder.addCase(dataErased, () => initialState)
   },
 })

@@ -1,11 +1,12 @@
 import { createAction, createReducer } from '@reduxjs/toolkit'
-import { dataErased, dataLoaded, type StoredData } from '../lifecycle'
+import { dataErased, dataLoaded, scenesRestored, type StoredData } from '../lifecycle'
 
 /** Takes the ids of the scenes that the notice was about. */
 export const setAsideNoticeRead = createAction<string[]>('setAside/noticeRead')
 
 export const setAsideReducer = createReducer<StoredData['setAside']>({}, (builder) => {
   builder.addCase(dataLoaded, (_, { payload }) => payload.setAside)
+  builder.addCase(scenesRestored, (found, { payload }) => Object.assign(found, payload.setAside))
   builder.addCase(dataErased, () => ({}))
 })
 

@@ -4,6 +4,7 @@ import { selectMovies } from '../selectors'
 import { noticeShown } from '../slices/noticeSlice'
 import type { AppThunk } from '../store'
 import { deviceLocale } from './launch'
+import { flushSaves } from './saving'
 import { deleteUploads } from './uploadDeletes'
 
 /**
@@ -13,6 +14,8 @@ import { deleteUploads } from './uploadDeletes'
 export const deleteAllData =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { archive, autosave, files, system }) => {
+    // Scenes may still be on their way back from their backups.
+    await dispatch(flushSaves())
     const movies = selectMovies(getState())
     if (movies.some(({ shareId }) => shareId)) {
       return (await dispatch(deleteUploads(movies))) && dispatch(deleteAllData())

@@ -1,6 +1,7 @@
 import type { Performance } from '@config/types/performance'
 import type { Scene } from '@config/types/scene'
 import { EMPTY_PERFORMANCE } from '@modules/performance/performance'
+import type { Opened } from '@modules/storage/envelope'
 import { performanceSchema } from '@modules/storage/takeSchema'
 import { readSealed, sealedBytes } from '../persistence/sealedFiles'
 import { selectScene } from '../selectors'
@@ -9,18 +10,29 @@ import type { AppThunk } from '../store'
 import { editScene } from './editing'
 import { removeOnceSaved, saveSceneFile } from './saving'
 
+const openKeptMoves =
+  (sceneId: string): AppThunk<Promise<Opened<Performance>>> =>
+  async (_dispatch, getState, { files }) => {
+    const path = selectScene(getState(), sceneId)?.performancePath
+    return path ? readSealed(files, path, performanceSchema) : { data: EMPTY_PERFORMANCE }
+  }
+
 /** `EMPTY_PERFORMANCE` if the scene has no moves, or if they can't be read, which it says. */
 export const loadKeptMoves =
   (sceneId: string): AppThunk<Promise<Performance>> =>
-  async (dispatch, getState, { files }) => {
-    const path = selectScene(getState(), sceneId)?.performancePath
-    if (!path) return EMPTY_PERFORMANCE
-    const { data } = await readSealed(files, path, performanceSchema)
-    if (!data) dispatch(noticeShown({ key: 'storage.movesUnreadable' }))
-    return data ?? EMPTY_PERFORMANCE
+  async (dispatch) => {
+    const { data, problem } = await dispatch(openKeptMoves(sceneId))
+    if (data) return data
+    dispatch(
+      noticeShown({ key: problem === 'newer' ? 'storage.movesNewer' : 'storage.movesUnreadable' })
+    )
+    return EMPTY_PERFORMANCE
   }
 
-/** Keeps a performance, or clears the moves with null. With `alsoEdit`, it is still one Undo step. */
+/**
+ * Keeps a performance, or clears the moves with null. With `alsoEdit`, it is still one Undo step.
+ * Moves from a newer version stay, since an update will open them.
+ */
 export const keepMoves =
   (
     sceneId: string,
@@ -28,6 +40,10 @@ export const keepMoves =
     alsoEdit: (scene: Scene) => Scene = (scene) => scene
   ): AppThunk<Promise<boolean>> =>
   async (dispatch) => {
+    if ((await dispatch(openKeptMoves(sceneId))).problem === 'newer') {
+      dispatch(noticeShown({ key: 'storage.movesNewer' }))
+      return false
+    }
     const path =
       performance && (await dispatch(saveSceneFile(sceneId, 'moves', sealedBytes(performance))))
     if (performance && !path) return false

@@ -1,6 +1,7 @@
 import { MIN_FREE_BYTES } from '@config/limits'
 import type { Movie, RenderFailure } from '@config/types/movie'
 import type { Take } from '@config/types/performance'
+import type { Opened } from '@modules/storage/envelope'
 import { sharedCopyFolder } from '@modules/storage/paths'
 import { NO_LINK } from '@modules/storage/repairs'
 import { takeSchema } from '@modules/storage/takeSchema'
@@ -11,7 +12,7 @@ import { selectMovie, selectScene } from '../selectors'
 import { movieAdded, movieChanged, movieRemoved } from '../slices/sceneSlice'
 import type { AppThunk } from '../store'
 import { openForEditing } from './editing'
-import { flushSaves, newFilePath, removeDeleted, saveSceneFile } from './saving'
+import { confirmSaved, flushSaves, newFilePath, removeDeleted, saveSceneFile } from './saving'
 import { deleteUploads } from './uploadDeletes'
 
 /** Changes the store at once, and resolves when that is saved. A deleted movie stays deleted. */
@@ -52,17 +53,24 @@ export const createMovie =
         createdAt: new Date().toISOString(),
       })
     )
-    await dispatch(flushSaves())
-    return id
+    if (await dispatch(confirmSaved(sceneId))) return id
+    await dispatch(discardMovie(id))
+    return null
+  }
+
+/** A movie's take, or why it can't be read. */
+export const openTake =
+  (movieId: string): AppThunk<Promise<Opened<Take>>> =>
+  async (_dispatch, getState, { files }) => {
+    const movie = selectMovie(getState(), movieId)
+    return movie ? readSealed(files, movie.takePath, takeSchema) : { problem: 'damaged' }
   }
 
 /** Null if the movie is gone, or its take is missing, damaged or from a newer version. */
 export const loadTake =
   (movieId: string): AppThunk<Promise<Take | null>> =>
-  async (_dispatch, getState, { files }) => {
-    const movie = selectMovie(getState(), movieId)
-    return (movie && (await readSealed(files, movie.takePath, takeSchema)).data) ?? null
-  }
+  async (dispatch) =>
+    (await dispatch(openTake(movieId))).data ?? null
 
 export const finishMovie = (movieId: string, sizeBytes?: number): AppThunk<Promise<void>> =>
   changeMovie(movieId, { state: 'ready', failure: null, sizeBytes })
@@ -73,15 +81,17 @@ export const failMovie = (movieId: string, failure: RenderFailure): AppThunk<Pro
 export const retryMovie = (movieId: string): AppThunk<Promise<void>> =>
   changeMovie(movieId, { state: 'rendering', failure: null })
 
-/** Stores a new link. If the movie was deleted during the upload, deletes that and gives false. */
+/** Stores a new link. If that fails, or the movie is gone, deletes the upload and gives false. */
 export const keepLink =
   (movieId: string, { id, url, expiresAt }: Link): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const movie = selectMovie(getState(), movieId)
     await dispatch(changeMovie(movieId, { shareId: id, shareUrl: url, shareExpiresAt: expiresAt }))
-    // Nothing names the upload that this one replaces, or this one if its movie is gone.
-    await dispatch(deleteUploads([movie ?? { shareId: id }]))
-    return movie !== undefined
+    const isKept = movie !== undefined && (await dispatch(confirmSaved(movie.sceneId)))
+    if (!isKept) await dispatch(deleteUploads([{ shareId: id }]))
+    // Nothing names the upload that this one replaces.
+    if (movie) await dispatch(deleteUploads([movie]))
+    return isKept
   }
 
 /** Deletes a movie's upload, now or at a later launch. False, with a notice, if neither can be. */

@@ -8,8 +8,16 @@ import type { AppThunk } from '../store'
 /** Writes every change now, and tries again those that failed. Never rejects. */
 export const flushSaves =
   (): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, { autosave, backups }) => {
+    await autosave.flush()
+    await backups.settled()
+  }
+
+/** Writes every change now. False, with a notice, if this scene's record isn't stored. */
+export const confirmSaved =
+  (sceneId: string): AppThunk<Promise<boolean>> =>
   (_dispatch, _getState, { autosave }) =>
-    autosave.flush()
+    autosave.confirm(sceneRecordName(sceneId))
 
 /** Every new file gets its path here, which keeps the sweep away from it. */
 export const newFilePath =
@@ -43,8 +51,8 @@ export const saveSceneFile =
  */
 export const removeOnceSaved =
   (sceneId: string, paths: FilePath[]): AppThunk<Promise<void>> =>
-  async (_dispatch, _getState, { autosave, files }) => {
-    if (!(await autosave.confirm(sceneRecordName(sceneId)))) return
+  async (dispatch, _getState, { files }) => {
+    if (!(await dispatch(confirmSaved(sceneId)))) return
     await Promise.allSettled(paths.map((path) => files.remove(path)))
   }
 

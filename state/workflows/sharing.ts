@@ -7,7 +7,8 @@ import { deleteUploads } from './uploadDeletes'
 
 export const UPLOAD_TIMEOUT_MS = 60_000
 
-export type LinkResult = { url: string } | { failure: 'cancelled' | 'timedOut' | 'refused' }
+export type LinkResult =
+  { url: string } | { failure: 'cancelled' | 'timedOut' | 'refused' | 'notSaved' }
 
 /** Uploads a movie, unless it has a live link. After a failure nothing is saved as shared. */
 export const createLink =
@@ -29,7 +30,6 @@ export const createLink =
       if (link) await dispatch(deleteUploads([{ shareId: link.id }]))
       return { failure: signal.aborted ? 'cancelled' : 'timedOut' }
     }
-    return link && (await dispatch(keepLink(movieId, link)))
-      ? { url: link.url }
-      : { failure: 'refused' }
+    if (!link) return { failure: 'refused' }
+    return (await dispatch(keepLink(movieId, link))) ? { url: link.url } : { failure: 'notSaved' }
   }

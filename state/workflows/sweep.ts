@@ -2,7 +2,7 @@ import { SCENES_FOLDER, sceneFolder, sceneIdOfFile } from '@modules/storage/path
 import type { SceneRecord } from '@modules/storage/sceneSchema'
 import { takeSchema } from '@modules/storage/takeSchema'
 import type { FilePath, Files } from '@services/files'
-import type { StoredData } from '../lifecycle'
+import type { StoredScenes } from '../lifecycle'
 import { readSealed } from '../persistence/sealedFiles'
 import type { AppThunk } from '../store'
 import { failMovie } from './movies'
@@ -35,7 +35,7 @@ async function unnamedFiles(
  * it spares what was named at launch (Undo may want it) and what has been made since.
  */
 export const sweep =
-  ({ scenes, setAside }: StoredData): AppThunk<Promise<void>> =>
+  ({ scenes, setAside }: StoredScenes): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { files, newPaths }) => {
     const found = new Map<string, FilePath[]>()
     for (const path of await files.list(SCENES_FOLDER)) {

@@ -1,4 +1,5 @@
 import { seededRandom } from '@modules/math/noise'
+import { backupPath } from '@modules/storage/paths'
 import { DUELLISTS, takeOf } from '@test/fixtures/takes'
 import { button, controlsOn, expect, passGate, test } from './support/app'
 import { untilSecond } from './support/performing'
@@ -60,7 +61,8 @@ test('random taps and drags on every screen end with no error and no orphan file
 
   await relaunchInEnglish(page, baseURL)
   const orphans = async () => {
-    const named = JSON.stringify(await storedRecords(page))
+    const records = await storedRecords(page)
+    const named = JSON.stringify([records, records.map(({ scene }) => backupPath(scene.id))])
     return (await storedFiles(page)).filter((path) => !named.includes(path))
   }
   await expect.poll(orphans).toEqual([])

@@ -112,15 +112,19 @@ describe('Record', () => {
     expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull()
   })
 
-  test('holds on to a recording that the disk had no room for', async () => {
+  test.each([
+    ['take', ({ files }, isFull) => files.setFreeBytes(isFull ? 0 : 2 ** 30)],
+    ['record', ({ records }, isFull) => records.setFull(isFull)],
+  ])('holds on to a recording whose %s the disk had no room for', async (_name, setFull) => {
     const { services, recordedTake } = await openEditor()
     await press('Record')
     await countDown()
     await wait(4000)
-    services.files.setFreeBytes(0)
+    setFull(services, true)
     await press('Stop')
     await screen.findByText('Your recording isn’t saved yet')
-    services.files.setFreeBytes(2 ** 30)
+    expect((await services.files.list('scenes')).join()).not.toContain('take')
+    setFull(services, false)
     await press('Retry')
     expect((await recordedTake()).performance.durationMs).toBe(4000)
   })

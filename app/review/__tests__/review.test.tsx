@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { STALL_MS } from '@modules/rendering/host'
+import { fromNewerVersion, spoilFile, start } from '@state/__fixtures__/device'
 import { selectMovies, selectScene } from '@state/selectors'
 import { productsBought, productsRestored } from '@state/slices/packSlice'
 import { undoEdit } from '@state/workflows/editing'
 import { loadKeptMoves } from '@state/workflows/moves'
-import { createMovie } from '@state/workflows/movies'
+import { createMovie, failMovie } from '@state/workflows/movies'
 import { earlyStatus, videoPlayers } from '@test/doubles/expoVideo'
 import { webPages } from '@test/doubles/webView'
 import { DUELLISTS, duelTake } from '@test/fixtures/takes'
@@ -156,11 +157,29 @@ test('a missing recording is left out, and the child is told', async () => {
   expect(screen.getByText(/A recorded line went missing/)).toBeOnTheScreen()
 })
 
-test('a missing take says so', async () => {
-  const { movie, files } = await openReview()
+test('a missing take says so, and a video that was lost alone does not', async () => {
+  const { store, movie, files } = await openReview()
+  await act(() => store.dispatch(failMovie(movie().id, 'missingFile')))
+  expect(screen.getByText('This movie won’t play')).toBeOnTheScreen()
   await files.remove(movie().takePath)
   await press('Retry')
   expect(await screen.findByText('We can’t find this recording')).toBeOnTheScreen()
+})
+
+test('a take from a newer version asks for an update, and is left as it is', async () => {
+  const { movie, files, records, system } = await openReview()
+  const newer = await spoilFile(files, movie().takePath, fromNewerVersion)
+  await press('Retry')
+  expect(await screen.findByText('This recording needs a newer Scenonaut')).toBeOnTheScreen()
+  await start({ files, records, system })
+  expect(await files.read(movie().takePath)).toEqual(newer)
+})
+
+test('Change it asks for an update if the take is from a newer version', async () => {
+  const { movie, files } = await openReady()
+  await spoilFile(files, movie().takePath, fromNewerVersion)
+  await press('Change it')
+  expect(await screen.findByText(/moves need a newer Scenonaut/)).toBeOnTheScreen()
 })
 
 test('leaving during a render asks, and the movie then waits on Home', async () => {

@@ -96,6 +96,14 @@ test.each([
   }
 )
 
+test('a link that can’t be saved is deleted and not copied, and the sheet says so', async () => {
+  const { links, records, sharing, movie } = await openShare()
+  records.setFull(true)
+  await press('Create link')
+  expect([links.uploads, sharing.copied, movie().shareUrl]).toEqual([[], [], null])
+  expect(screen.getByText(/couldn’t be saved on this device/)).toBeOnTheScreen()
+})
+
 test('Cancel stops the upload without an error', async () => {
   const { links, movie } = await openShare()
   links.outcome = 'time-out'

@@ -12,7 +12,11 @@ async function inStorage(page, read) {
   return found
 }
 
-export const storedFiles = (page) => inStorage(page, () => storage.createFiles().list('scenes'))
+export const storedFiles = (page) =>
+  inStorage(page, async () => {
+    const files = storage.createFiles()
+    return [...(await files.list('scenes')), ...(await files.list('backups'))]
+  })
 
 export async function storedRecords(page) {
   const rows = await inStorage(page, async () => {
