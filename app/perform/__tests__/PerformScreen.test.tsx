@@ -4,7 +4,8 @@ import { selectMovies } from '@state/selectors'
 import { loadKeptMoves } from '@state/workflows/moves'
 import { duelTake, filmCue, mark } from '@test/fixtures/takes'
 import { openEditor } from '@test/openEditor'
-import { layOut, press, renderApp, setAppState } from '@test/renderApp'
+import { rehearse, untilSetIsUp } from '@test/rehearse'
+import { press, renderApp, setAppState } from '@test/renderApp'
 import { createMemoryServices } from '@test/stand-ins/memoryServices'
 
 let now
@@ -19,21 +20,10 @@ async function wait(ms) {
   await act(() => new Promise((resolve) => requestAnimationFrame(resolve)))
 }
 
-async function untilSetIsUp() {
-  await screen.findByRole('radio', { name: 'Camera 1' })
-  await layOut()
-}
-
 async function countDown() {
   await untilSetIsUp()
   await waitFor(() => expect(screen.getAllByRole('timer')).toHaveLength(2))
   await wait(3000)
-}
-
-async function rehearse() {
-  await press('Play')
-  await untilSetIsUp()
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Swing' })).toBeEnabled())
 }
 
 describe('Record', () => {
