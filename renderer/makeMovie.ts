@@ -12,6 +12,8 @@ import { openPicture, type Picture } from './picture/picture'
 import { createPreview } from './preview'
 
 const REPORT_EVERY_MS = 200
+/** Counted in frames, so that the preview takes no larger share of a slow device's time. */
+const PREVIEW_EVERY_FRAMES = 10
 
 async function readAsset(bridge: Bridge, path: string): Promise<Uint8Array> {
   const bytes = await bridge.read({ kind: 'asset', path })
@@ -58,12 +60,12 @@ export async function makeMovie({ take, smoothing }: Job, bridge: Bridge): Promi
       const block = index % FRAMES_PER_SECOND === 0 && soundBlocks.next().value
       if (block) await encoder.addSound(block)
       const frame = picture.draw(index)
+      if (index % PREVIEW_EVERY_FRAMES === 0) preview.update(frame)
       if (performance.now() - reportedAt >= REPORT_EVERY_MS) {
-        preview.update(frame)
         bridge.send({ type: 'progress', doneMs: frameTimeMs(index) })
         reportedAt = performance.now()
       }
-      await encoder.addFrame(frame, index)
+      await encoder.addFrame(frame)
       await bridge.breathe()
     }
     await encoder.finish()

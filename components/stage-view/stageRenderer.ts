@@ -23,14 +23,19 @@ export interface StageCanvasProps {
 
 interface CanvasSettings {
   flat: true
+  linear: true
   frameloop: 'demand'
   gl(defaults: { canvas: unknown }): StageRenderer
 }
 
-/** What both platforms ask of fiber's canvas. `flat` turns its tone mapping off. */
+/**
+ * What both platforms ask of fiber's canvas. `flat` and `linear` turn its colour conversions off,
+ * as they are off screen, or else a snapshot would compile every shader a second time.
+ */
 export function canvasSettings(antialias: boolean): CanvasSettings {
   return {
     flat: true,
+    linear: true,
     frameloop: 'demand',
     gl: ({ canvas }) =>
       new StageRenderer({ canvas: canvas as WebGLRendererParameters['canvas'], antialias }),

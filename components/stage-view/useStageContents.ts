@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react'
 import type { Scene } from '@config/types/scene'
-import { contentsOf, type Detail } from '@stage/contents'
+import { contentsOf, type Detail, type StageContents } from '@stage/contents'
 import type { LiveStage } from './liveStage'
 
 type LoadStatus = 'loading' | 'ready' | 'adding' | 'failed'
 
 interface Outcome {
   attempt: number
-  contentsJson: string
+  modelIds: readonly string[]
   status: LoadStatus
 }
 
@@ -22,21 +22,22 @@ export function useStageContents(
   attempt: number
 ): LoadStatus {
   const [outcome, setOutcome] = useState<Outcome>()
-  const contentsJson = JSON.stringify(contentsOf(scene))
+  const contents = contentsOf(scene)
+  const contentsJson = JSON.stringify(contents)
 
   useEffect(() => {
+    const wanted: StageContents = JSON.parse(contentsJson)
     let isNewest = true
     const report = (status: LoadStatus) => (): void => {
-      if (isNewest) setOutcome({ attempt, contentsJson, status })
+      if (isNewest) setOutcome({ attempt, modelIds: wanted.modelIds, status })
     }
-    live.load(JSON.parse(contentsJson), detail).then(report('ready'), report('failed'))
+    live.load(wanted, detail).then(report('ready'), report('failed'))
     return () => {
       isNewest = false
     }
   }, [live, contentsJson, detail, attempt])
 
   if (outcome?.attempt !== attempt) return 'loading'
-  return outcome.status === 'ready' && outcome.contentsJson !== contentsJson
-    ? 'adding'
-    : outcome.status
+  const lacksModel = contents.modelIds.some((id) => !outcome.modelIds.includes(id))
+  return outcome.status === 'ready' && lacksModel ? 'adding' : outcome.status
 }

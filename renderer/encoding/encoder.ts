@@ -29,7 +29,7 @@ const CHUNK_BYTES = 256 * 1024
 /** Each call waits for the encoders and the disk to keep up, so memory stays flat. */
 export interface MovieEncoder {
   /** Closes the frame. */
-  addFrame(frame: VideoFrame, index: number): Promise<void>
+  addFrame(frame: VideoFrame): Promise<void>
   addSound(block: MixBlock): Promise<void>
   finish(): Promise<void>
   cancel(): void
@@ -72,11 +72,8 @@ export async function openEncoder(totalMs: number, write: Bridge['write']): Prom
   await output.start()
 
   return {
-    addFrame(frame, index) {
-      const sample = new VideoSample(frame, {
-        timestamp: index / FRAMES_PER_SECOND,
-        duration: 1 / FRAMES_PER_SECOND,
-      })
+    addFrame(frame) {
+      const sample = new VideoSample(frame)
       return video.add(sample).finally(() => sample.close())
     },
     addSound({ startMs, left, right }) {

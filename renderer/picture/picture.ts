@@ -1,4 +1,4 @@
-import { WebGLRenderer } from 'three'
+import { LinearSRGBColorSpace, WebGLRenderer } from 'three'
 import { MOVIE_SIZE } from '@config/movieFormat'
 import type { Frame } from '@config/types/frame'
 import type { Engine } from '@modules/performance/engine'
@@ -8,10 +8,10 @@ import { movieTiming } from '@modules/titles/timing'
 import type { ReadAsset } from '@stage/assets/assetShelf'
 import { contentsOf } from '@stage/contents'
 import { createStage } from '@stage/createStage'
+import { isSoftwareGl } from '@stage/isSoftwareGl'
 import { I420_COLOR_SPACE, toI420 } from '../encoding/i420'
 import { loadFonts } from './fonts'
 import { createFxaa } from './fxaa'
-import { isSoftwareGl } from './isSoftwareGl'
 import { createOverlays } from './overlays'
 import { createReadBack } from './readBack'
 import { createStagePainter } from './stagePainter'
@@ -35,7 +35,10 @@ function createRenderer(smoothing: Smoothing): WebGLRenderer {
     preserveDrawingBuffer: true,
   })
   if (!context) throw new RenderError('contextLost')
-  return Object.assign(new WebGLRenderer({ canvas, context }), { autoClear: false })
+  return Object.assign(new WebGLRenderer({ canvas, context }), {
+    autoClear: false,
+    outputColorSpace: LinearSRGBColorSpace,
+  })
 }
 
 export async function openPicture(
@@ -43,7 +46,7 @@ export async function openPicture(
   readAsset: ReadAsset,
   chosenSmoothing?: Smoothing
 ): Promise<Picture> {
-  const isSoftware = isSoftwareGl()
+  const isSoftware = isSoftwareGl(document.createElement('canvas'))
   const smoothing = chosenSmoothing ?? (isSoftware ? 'fxaa' : 'multisample')
   const { scene, captions } = engine.take
   const timing = movieTiming(engine.take)
@@ -72,15 +75,15 @@ export async function openPicture(
     }
   }
 
+  function stillViewOf({ camera, cameraSlot }: Frame, nextMs: number): string | null {
+    const view = JSON.stringify(camera)
+    return view === JSON.stringify(engine.cameraAt(nextMs, cameraSlot)) ? view : null
+  }
+
   function drawAction(ms: number, nextMs: number | null): Frame {
     const frame = engine.frameAt(ms)
-    const view = JSON.stringify(frame.camera)
-    const isStill =
-      isSoftware &&
-      nextMs !== null &&
-      view === JSON.stringify(engine.cameraAt(nextMs, frame.cameraSlot))
     stage.show({ frame }, MOVIE_SIZE)
-    paintStage(isStill ? view : null)
+    paintStage(isSoftware && nextMs !== null ? stillViewOf(frame, nextMs) : null)
     return frame
   }
 
@@ -115,6 +118,7 @@ export async function openPicture(
         codedHeight: height,
         colorSpace: I420_COLOR_SPACE,
         timestamp: frameTimeMs(index) * 1000,
+        duration: frameTimeMs(1) * 1000,
       })
     },
     drawPoster() {

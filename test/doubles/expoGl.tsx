@@ -8,6 +8,7 @@ class WebGL2RenderingContext {}
 /** What the views of a test have done. */
 export const glActivity = {
   presented: 0,
+  linkedPrograms: 0,
   /** Frames handed to the GL thread since JavaScript last waited for it. Nothing else bounds them. */
   backlog: 0,
   /** What Android does to the views of a covered screen. The result is the way back. */
@@ -28,6 +29,7 @@ const ANSWERS = {
   getShaderParameter: () => true,
   getProgramInfoLog: () => '',
   getShaderInfoLog: () => '',
+  linkProgram: () => void glActivity.linkedPrograms++,
   endFrameEXP() {
     glActivity.presented++
     glActivity.backlog++

@@ -26,6 +26,36 @@ test('the Editor draws its stage again after the GL context is lost', async ({ p
   await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
 })
 
+const multisampling = (page: Page) =>
+  stageCanvas(page)
+    .filter({ visible: true })
+    .evaluateAll((canvases) =>
+      canvases.map(
+        (canvas) =>
+          canvas.dataset.engine && canvas.getContext('webgl2').getContextAttributes().antialias
+      )
+    )
+
+const nameGraphics = (page: Page, name: string) =>
+  page.addInitScript((renderer) => {
+    const UNMASKED_RENDERER = 0x9246
+    const { getParameter } = WebGL2RenderingContext.prototype
+    WebGL2RenderingContext.prototype.getParameter = function (asked) {
+      return asked === UNMASKED_RENDERER ? renderer : getParameter.call(this, asked)
+    }
+  }, name)
+
+async function firstMeshOfNewScene(page: Page) {
+  const [request] = await Promise.all([page.waitForRequest(/\.glb/), openNewScene(page)])
+  return decodeURIComponent(request.url())
+}
+
+test('without a graphics chip, the stage opens at light detail', async ({ page }) => {
+  await nameGraphics(page, 'SwiftShader Device')
+  expect(await firstMeshOfNewScene(page)).toContain('/light/')
+  await expect.poll(() => multisampling(page)).toEqual([false])
+})
+
 test('a slow stage goes on in one canvas with no multisampling, and Play opens so', async ({
   page,
 }) => {
@@ -34,23 +64,15 @@ test('a slow stage goes on in one canvas with no multisampling, and Play opens s
     window.requestAnimationFrame = (draw) => setTimeout(requestAnimationFrame, 50, draw)
     window.cancelAnimationFrame = clearTimeout
   })
-  const multisampling = () =>
-    stageCanvas(page)
-      .filter({ visible: true })
-      .evaluateAll((canvases) =>
-        canvases.map(
-          (canvas) =>
-            canvas.dataset.engine && canvas.getContext('webgl2').getContextAttributes().antialias
-        )
-      )
-  await openNewScene(page)
-  await expect.poll(multisampling).toEqual([false])
+  await nameGraphics(page, 'A slow chip')
+  expect(await firstMeshOfNewScene(page)).not.toContain('/light/')
+  await expect.poll(() => multisampling(page)).toEqual([false])
   await expect.poll(() => varietyOfStage(page)).toBeGreaterThan(5)
 
   await placeModels(page, 'Tavi')
   await button(page, 'Play').click()
   await expect(page.locator('canvas[data-engine]')).toHaveCount(2)
-  expect(await multisampling()).toEqual([false])
+  expect(await multisampling(page)).toEqual([false])
 })
 
 test.describe('on a device that refuses a GL context', () => {

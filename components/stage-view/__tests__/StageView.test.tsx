@@ -201,3 +201,11 @@ it('takes a snapshot without presenting it, moving the view or leaving a file', 
   )
   expect(disk.files.size).toBe(0)
 })
+
+it('takes a snapshot with the shaders that the view has already compiled', async () => {
+  const { handle } = await openView()
+  const { linkedPrograms } = glActivity
+  await handle.snapshot(FRAME, 32, 18)
+  expect(linkedPrograms).toBeGreaterThan(0)
+  expect(glActivity.linkedPrograms).toBe(linkedPrograms)
+})
