@@ -37,7 +37,7 @@ export function ActionDiscs({ onAction, size, disabled }: ActionDiscsProps): Rea
           tone={action}
           size={size}
           silent
-          live
+          live="down"
           disabled={disabled}
           onPress={() => onAction(action)}
         />

@@ -5,7 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 /** A lifted finger's own press arrives within this long. */
 const ECHO_MS = 400
 
+export type TouchMoment = 'down' | 'up'
+
 interface LivePressableProps extends Omit<PressableProps, 'onPress' | 'style'> {
+  actsOn: TouchMoment
   onPress(): void
   style(state: { pressed: boolean }): StyleProp<ViewStyle>
 }
@@ -15,6 +18,7 @@ interface LivePressableProps extends Omit<PressableProps, 'onPress' | 'style'> {
  * Its own press is left to keyboards and screen readers.
  */
 export function LivePressable({
+  actsOn,
   onPress,
   style,
   disabled,
@@ -34,7 +38,10 @@ export function LivePressable({
     .maxDuration(60_000)
     .onBegin(() => {
       setFinger('down')
-      onPress()
+      if (actsOn === 'down') onPress()
+    })
+    .onEnd((_, isTap) => {
+      if (actsOn === 'up' && isTap) onPress()
     })
     .onFinalize(() => setFinger('lifted'))
 

@@ -9,7 +9,7 @@ import {
 import { DISABLED_OPACITY, TARGET } from '@constants/theme'
 import { useSound } from '@context/SoundContext'
 import { useHaptics } from '@hooks/useHaptics'
-import { LivePressable } from './LivePressable'
+import { LivePressable, type TouchMoment } from './LivePressable'
 
 export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** The accessible name. */
@@ -17,8 +17,11 @@ export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 
   onPress?(): void
   /** For controls whose result has its own sound. */
   silent?: boolean
-  /** For performing: it acts on touch-down, also while another finger drags. */
-  live?: boolean
+  /**
+   * For performing: it also acts while another finger drags. A control that opens a screen takes
+   * `up`, or the lifting finger would press whatever had appeared under it.
+   */
+  live?: TouchMoment
   style?: StyleProp<ViewStyle>
   children?: ReactNode
 }
@@ -43,22 +46,20 @@ export function Press({
     onPress?.()
   }
 
-  const Target = live ? LivePressable : Pressable
-  return (
-    <Target
-      role={role}
-      aria-label={label}
-      disabled={disabled}
-      onPress={handlePress}
-      style={({ pressed }: { pressed: boolean }) => [
-        styles.target,
-        style,
-        pressed && styles.sunk,
-        disabled && styles.disabled,
-      ]}
-      {...props}
-    />
-  )
+  const target = {
+    role,
+    'aria-label': label,
+    disabled,
+    onPress: handlePress,
+    style: ({ pressed }: { pressed: boolean }): StyleProp<ViewStyle> => [
+      styles.target,
+      style,
+      pressed && styles.sunk,
+      disabled && styles.disabled,
+    ],
+    ...props,
+  }
+  return live ? <LivePressable {...target} actsOn={live} /> : <Pressable {...target} />
 }
 
 const styles = StyleSheet.create({

@@ -39,7 +39,7 @@ export function CameraButtons({
           aria-checked={slot === liveSlot}
           selected={slot === liveSlot}
           disabled={!enabled}
-          live
+          live="down"
           silent
           onPress={() => director.cut(slot)}
           style={styles.camera}
@@ -61,7 +61,7 @@ export function CameraButtons({
         aria-checked={isAuto}
         selected={isAuto}
         disabled={working.length < 2}
-        live
+        live="down"
         silent
         onPress={() => director.toggleAutoCamera()}
         style={styles.camera}

@@ -36,7 +36,7 @@ function EntranceTool({ set, star }: { set: LiveSet; star: CastMember }): ReactE
       iconColor="brass"
       tone="violet"
       fitted
-      live
+      live="down"
       silent
       disabled={!useCanAct(set)}
       onPress={() => director.act(star.mark.id, isOnstage ? 'exit' : 'enter')}

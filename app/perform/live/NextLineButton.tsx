@@ -32,7 +32,7 @@ export function NextLineButton({ director, shape }: NextLineButtonProps): ReactE
   return (
     <Press
       label={label}
-      live
+      live="down"
       silent
       disabled={!cue}
       onPress={() => director.nextLine()}

@@ -87,6 +87,7 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
       filledIcon
       tone="crimson"
       crowned
+      live="up"
       size={isSmall || isLandscape ? 84 : 96}
       onPress={stop}
     />
