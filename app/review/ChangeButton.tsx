@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import Scissors from 'lucide-react-native/icons/scissors'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { Button } from '@components/ui/Button'
 import type { Movie } from '@config/types/movie'
 import { useAppDispatch } from '@hooks/useStore'
+import { useTask } from '@hooks/useTask'
 import { noticeShown } from '@state/slices/noticeSlice'
 import { keepMoves } from '@state/workflows/moves'
 import { openTake } from '@state/workflows/movies'
@@ -21,10 +22,10 @@ export function ChangeButton({ movie: { id, sceneId }, style }: ChangeButtonProp
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useNavigation<ScreenProps<'Review'>['navigation']>()
-  const [isBusy, setIsBusy] = useState(false)
+  const { isBusy, run } = useTask()
 
-  async function handlePress(): Promise<void> {
-    setIsBusy(true)
+  async function change(): Promise<void> {
+    if (!navigation.isFocused()) return
     const { data: take, problem } = await dispatch(openTake(id))
     if (!take)
       dispatch(
@@ -32,8 +33,6 @@ export function ChangeButton({ movie: { id, sceneId }, style }: ChangeButtonProp
       )
     if (take && (await dispatch(keepMoves(sceneId, take.performance)))) {
       navigation.replace('Perform', { sceneId, mode: 'play', hasNewMoves: true })
-    } else {
-      setIsBusy(false)
     }
   }
 
@@ -44,7 +43,7 @@ export function ChangeButton({ movie: { id, sceneId }, style }: ChangeButtonProp
       size="medium"
       stacked
       busy={isBusy}
-      onPress={handlePress}
+      onPress={() => run(change)}
       style={style}
     />
   )
