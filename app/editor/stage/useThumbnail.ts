@@ -5,6 +5,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { DETACHES_COVERED_SCREENS } from '@app/navigation/ScreenShell'
 import { WORLDS } from '@config/catalog/worlds'
 import type { Frame } from '@config/types/frame'
 import type { Camera, Scene } from '@config/types/scene'
@@ -67,7 +68,10 @@ export function useThumbnail(scene: Scene, view: StageHandle | null, isLoading: 
   }, [placements, isFocused, isForeground])
 
   // Android ends a covered screen's GL context, so the way out from under it would be too late.
-  useEffect(() => navigation.addListener('blur', () => photograph()), [navigation])
+  useEffect(() => {
+    if (!isFocused && DETACHES_COVERED_SCREENS) void photograph()
+  }, [isFocused])
+
   useEffect(() => navigation.addListener('beforeRemove', () => photograph()), [navigation])
 
   usePreventRemove(isLoading || wayOut !== null, ({ data }) => setWayOut(wayOut ?? data.action))
