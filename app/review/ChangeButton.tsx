@@ -7,6 +7,7 @@ import { Button } from '@components/ui/Button'
 import type { Movie } from '@config/types/movie'
 import { useAppDispatch } from '@hooks/useStore'
 import { useTask } from '@hooks/useTask'
+import { movesToStore } from '@modules/directing/keptMoves'
 import { noticeShown } from '@state/slices/noticeSlice'
 import { keepMoves } from '@state/workflows/moves'
 import { openTake } from '@state/workflows/movies'
@@ -31,7 +32,7 @@ export function ChangeButton({ movie: { id, sceneId }, style }: ChangeButtonProp
       dispatch(
         noticeShown({ key: problem === 'newer' ? 'storage.movesNewer' : 'review.movesLost' })
       )
-    if (take && (await dispatch(keepMoves(sceneId, take.performance)))) {
+    if (take && (await dispatch(keepMoves(sceneId, movesToStore(take))))) {
       navigation.replace('Perform', { sceneId, mode: 'play', hasNewMoves: true })
     }
   }

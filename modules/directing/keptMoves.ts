@@ -19,23 +19,30 @@ function lastWordMs(take: Take): number {
   return scheduleLines(take).at(-1)?.endMs ?? 0
 }
 
-function lastHappeningMs(take: Take): number {
-  const { figures, cuts } = take.performance
-  const moveEnds = Object.values(figures).flatMap((track) => track.slice(-1).map(busyUntilMs))
-  const lastShotEnd = (cuts.at(-1)?.at ?? 0) + SHORTEST_SHOT_MS
-  return Math.max(lastShotEnd, Math.max(lastWordMs(take), ...moveEnds) + TAIL_MS)
+function lastActingMs(take: Take): number {
+  const tracks = Object.values(take.performance.figures)
+  const moveEnds = tracks.flatMap((track) => track.slice(-1).map(busyUntilMs))
+  return Math.max(lastWordMs(take), ...moveEnds) + TAIL_MS
 }
+
+function lastHappeningMs(take: Take): number {
+  const lastShotEnd = (take.performance.cuts.at(-1)?.at ?? 0) + SHORTEST_SHOT_MS
+  return Math.max(lastShotEnd, lastActingMs(take))
+}
+
+const endsWithRest = (take: Take): boolean => take.performance.durationMs > lastHappeningMs(take)
 
 /**
  * A performance as a scene keeps it: with nothing of deleted figures, and long enough for every move
  * and line to finish. A story or a recording also keeps the rest at its end, unless the change
- * since `before` has made the action end sooner.
+ * since `before` has made the moves and lines end sooner.
  */
 export function asKeptMoves(take: Take, before: Take = take): Performance {
   const performance = prunedFor(take.performance, take.scene)
   if (!hasEvents(performance)) return EMPTY_PERFORMANCE
-  const endMs = lastHappeningMs({ ...take, performance })
-  const neededMs = endMs < lastHappeningMs(before) ? endMs : Math.max(endMs, performance.durationMs)
+  const after = { ...take, performance }
+  const keepsRest = endsWithRest(before) && lastActingMs(after) >= lastActingMs(before)
+  const neededMs = Math.max(lastHappeningMs(after), keepsRest ? before.performance.durationMs : 0)
   return { ...performance, durationMs: clamp(neededMs, MIN_ACTION_MS, MAX_MOVIE_MS) }
 }
 
@@ -43,8 +50,7 @@ export function asKeptMoves(take: Take, before: Take = take): Performance {
 export function movesToStore(take: Take): Performance | null {
   const { performance } = take
   if (!hasEvents(performance)) return null
-  const endsWithRest = performance.durationMs > lastHappeningMs(take)
-  return endsWithRest ? performance : { ...performance, durationMs: 0 }
+  return endsWithRest(take) ? performance : { ...performance, durationMs: 0 }
 }
 
 export function withoutBlock(take: Take, block: Block): Performance {

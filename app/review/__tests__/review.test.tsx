@@ -243,7 +243,8 @@ test('Change it keeps the movie’s moves as one undo step, and opens Play', asy
   const keptMoves = () => store.dispatch(loadKeptMoves(take.scene.id))
   await press('Change it')
   await screen.findByRole('button', { name: 'Restart' })
-  expect(await keptMoves()).toEqual(take.performance)
+  // Its length follows from its moves, so none is stored.
+  expect(await keptMoves()).toEqual({ ...take.performance, durationMs: 0 })
   await act(async () => store.dispatch(undoEdit(take.scene.id)))
   expect((await keptMoves()).figures).toEqual({})
 })

@@ -167,6 +167,20 @@ describe('Play', () => {
     expect(performed).toMatchObject([{ durationMs: 60_000 }, { durationMs: 4700 }])
   })
 
+  test.each([
+    ['a recording keeps its length', 30_000, 30_000],
+    ['moves that ended with their last shot still do', 21_500, 6500],
+  ])('when the cameras are cut again, %s', (_, durationMs, expectedMs) => {
+    const cuts = [{ at: 20_000, slot: 3 }]
+    const figures = { hero: [{ at: 3000, kind: 'swing' }] }
+    const take = takeOf({ placements: DUELLISTS }, { durationMs, figures, cuts })
+    const { director, performed } = direct('play', take)
+    director.send({ type: 'seek', ms: 5000 })
+    director.cut(2)
+    director.send({ type: 'stop' })
+    expect(performed).toMatchObject([{ durationMs: expectedMs, cuts: [{ at: 5000, slot: 2 }] }])
+  })
+
   test('watching keeps nothing, pauses at the end, and plays again from the start', () => {
     const { director, performed, wait } = direct('play', duelTake())
     expect([wait(9000), director.actionMs(), performed]).toEqual(['paused', 4000, []])
