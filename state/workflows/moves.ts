@@ -39,8 +39,10 @@ export const keepMoves =
     performance: Performance | null,
     alsoEdit: (scene: Scene) => Scene = (scene) => scene
   ): AppThunk<Promise<boolean>> =>
-  async (dispatch) => {
-    if ((await dispatch(openKeptMoves(sceneId))).problem === 'newer') {
+  async (dispatch, getState, { newPaths }) => {
+    const oldPath = selectScene(getState(), sceneId)?.performancePath
+    const isFromEarlierLaunch = oldPath && !newPaths.has(oldPath)
+    if (isFromEarlierLaunch && (await dispatch(openKeptMoves(sceneId))).problem === 'newer') {
       dispatch(noticeShown({ key: 'storage.movesNewer' }))
       return false
     }

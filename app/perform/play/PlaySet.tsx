@@ -20,11 +20,13 @@ import { CameraColumn, CastBar, ControlStack } from '../live/SetControls'
 import { SetLayout } from '../live/SetLayout'
 import { useDirected } from '../live/useDirected'
 import { useIsSmallPhone } from '../live/useIsSmallPhone'
+import { UnsavedDialog } from '../UnsavedDialog'
 import { MakeMovieButton } from './MakeMovieButton'
 import { Timeline } from './Timeline'
 import { Transport } from './Transport'
 import { useMovieMaking } from './useMovieMaking'
 import { useRehearsal } from './useRehearsal'
+import { useWayOut } from './useWayOut'
 
 /** From this height, a window on its side has room for the timeline under the picture. */
 const TALL_LANDSCAPE = 520
@@ -47,6 +49,7 @@ export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps):
   )
   const { director } = set
   const making = useMovieMaking(finish, onMovie)
+  const unsavedChoices = useWayOut(finish)
   const [showsTimeline, setShowsTimeline] = useState(true)
   const hasMoves = useDirected(director, () => hasEvents(director.pass.performance)) && !isReadOnly
   const isMidPass = useDirected(director, () => director.pass.takenOver.length > 0) && !isReadOnly
@@ -95,12 +98,9 @@ export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps):
   )
   const timeline = { set, onDelete: isReadOnly ? undefined : deleteBlock }
   const movie = { disabled: !hasMoves, making }
-  const transport = (
-    <Transport
-      director={director}
-      canRecord={!isReadOnly}
-      onRecord={() => void finish().then(({ isSaved }) => isSaved && onRecord())}
-    />
+  const transport = <Transport director={director} canRecord={!isReadOnly} onRecord={onRecord} />
+  const unsaved = unsavedChoices && (
+    <UnsavedDialog title={t('perform.unsavedMovesTitle')} {...unsavedChoices} />
   )
 
   if (!isLandscape) {
@@ -124,6 +124,7 @@ export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps):
           <ControlStack set={set} />
         )}
         {transport}
+        {unsaved}
       </SetLayout>
     )
   }
@@ -160,6 +161,7 @@ export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps):
       <CastBar set={set}>
         <NextLineButton director={director} shape="small" />
       </CastBar>
+      {unsaved}
     </SetLayout>
   )
 }

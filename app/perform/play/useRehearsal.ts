@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import type { Performance, Take } from '@config/types/performance'
 import type { Scene } from '@config/types/scene'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
@@ -33,12 +32,11 @@ interface Step {
 
 /**
  * Play's set, with each pass and each edit of the moves kept as one step of Undo. A step that the
- * disk refuses is tried again with the next, and on the way out.
+ * disk refuses is tried again with the next, and by `finish`.
  */
 export function useRehearsal(firstTake: Take, earlierSteps: number): Rehearsal {
   const sceneId = firstTake.scene.id
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
   const loadKeptTake = useKeptTake(sceneId)
   const isReadOnly = useAppSelector((state) => selectIsReadOnly(state, sceneId))
   const [start, setStart] = useState<{ take: Take; pausedAtMs?: number }>({ take: firstTake })
@@ -80,8 +78,10 @@ export function useRehearsal(firstTake: Take, earlierSteps: number): Rehearsal {
     queue.current = queue.current.then(async () => {
       first?.()
       const take = unsaved.current.at(-1)?.take ?? (await loadKeptTake())
-      if (take)
-        setStart({ take, pausedAtMs: hasEvents(take.performance) ? director.actionMs() : 0 })
+      if (!take) return
+      const pausedAtMs = hasEvents(take.performance) ? director.actionMs() : 0
+      // A copy, since the set starts afresh only for a take that it hasn't seen.
+      setStart({ take: { ...take }, pausedAtMs })
     })
   }
 
@@ -91,9 +91,6 @@ export function useRehearsal(firstTake: Take, earlierSteps: number): Rehearsal {
     await queue.current
     return { take, isSaved: unsaved.current.length === 0 }
   }
-
-  const leave = useEffectEvent(finish)
-  useEffect(() => navigation.addListener('beforeRemove', () => void leave()), [navigation])
 
   return {
     set,

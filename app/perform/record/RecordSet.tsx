@@ -1,23 +1,17 @@
 import { usePreventRemove } from '@react-navigation/native'
 import Pointer from 'lucide-react-native/icons/pointer'
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Square from 'lucide-react-native/icons/square'
-import Trash2 from 'lucide-react-native/icons/trash-2'
 import { type ReactElement, useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button } from '@components/ui/Button'
 import { Disc } from '@components/ui/Disc'
 import { Hud } from '@components/ui/Panel'
 import { Pill } from '@components/ui/Pill'
-import { Dialog } from '@components/ui/Sheet'
-import { Text } from '@components/ui/Text'
 import type { Performance, Take } from '@config/types/performance'
 import { SPACE } from '@constants/theme'
 import { useIsForeground } from '@hooks/useIsForeground'
 import { useLayout } from '@hooks/useLayout'
 import { useAppDispatch } from '@hooks/useStore'
-import { noticeDismissed } from '@state/slices/noticeSlice'
 import { createMovie } from '@state/workflows/movies'
 import { LivePicture } from '../live/LivePicture'
 import { NextLineButton } from '../live/NextLineButton'
@@ -26,6 +20,7 @@ import { SetLayout } from '../live/SetLayout'
 import { useDirected } from '../live/useDirected'
 import { useIsSmallPhone } from '../live/useIsSmallPhone'
 import { useSet } from '../live/useSet'
+import { UnsavedDialog } from '../UnsavedDialog'
 import { ClockPanel, RecordHeader, TimeFilmed, TimeLeft } from './RecordClock'
 
 const DRAG_TIP_MS = 5000
@@ -51,8 +46,6 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
     async (performance: Performance) => {
       setSaved(null)
       const movieId = await dispatch(createMovie({ ...take, performance }))
-      // The dialog says why, and the notice would cover it.
-      if (!movieId) dispatch(noticeDismissed())
       setSaved(movieId ? { movieId } : { unsaved: performance })
     },
     [dispatch, take]
@@ -130,25 +123,12 @@ export function RecordSet({ take, onMovie, onLeave }: RecordSetProps): ReactElem
         </>
       )}
       {outcome && 'unsaved' in outcome && (
-        <Dialog title={t('perform.unsavedTitle')} onClose={() => void save(outcome.unsaved)}>
-          <Text type="prose" color="soft">
-            {t('perform.unsavedMessage')}
-          </Text>
-          <Button
-            label={t('common.retry')}
-            icon={RotateCw}
-            tone="crimson"
-            size="medium"
-            onPress={() => void save(outcome.unsaved)}
-          />
-          <Button
-            label={t('perform.throwAway')}
-            icon={Trash2}
-            tone="danger"
-            size="medium"
-            onPress={() => setSaved('discarded')}
-          />
-        </Dialog>
+        <UnsavedDialog
+          title={t('perform.unsavedTitle')}
+          onRetry={() => void save(outcome.unsaved)}
+          onThrowAway={() => setSaved('discarded')}
+          onClose={() => void save(outcome.unsaved)}
+        />
       )}
     </SetLayout>
   )

@@ -29,13 +29,37 @@ test('passes that a full disk refused are undone one by one, and saved once ther
   await press('Fall')
   await press('Undo')
   await press('Record')
-  expect(screen.getByText('Rehearsal')).toBeOnTheScreen()
-  services.files.setFreeBytes(2 ** 30)
+  await press('Close')
   await press('Back')
+  await press('Retry')
+  expect(screen.getByText('Your moves aren’t saved yet')).toBeOnTheScreen()
+  expect(screen.queryByText(/This device is full/)).toBeNull()
+  services.files.setFreeBytes(2 ** 30)
+  await press('Retry')
+  expect(screen.queryByText('Rehearsal')).toBeNull()
   expect(await keptMoves()).toMatchObject({
     figures: { hero: [{ kind: 'swing' }] },
     cuts: [{ slot: 2 }],
   })
+})
+
+test('Throw it away leaves Play on a full disk, with the moves that were saved', async () => {
+  const { services, keptMoves } = await openEditor({ moves: duelTake().performance })
+  await rehearse()
+  services.files.setFreeBytes(0)
+  await press('Fall')
+  await press('Back')
+  await press('Throw it away')
+  expect(screen.queryByText('Rehearsal')).toBeNull()
+  expect(await keptMoves()).toEqual(duelTake().performance)
+})
+
+test('Undo takes back a refused pass that followed Start over', async () => {
+  const { services } = await openEditor()
+  await rehearse()
+  services.files.setFreeBytes(0)
+  for (const control of ['Swing', 'Start over', 'Fall', 'Undo']) await press(control)
+  expect(screen.getByRole('button', { name: 'Start over' })).toBeDisabled()
 })
 
 test('a line that is deleted after a pass leaves no silence in the movie', async () => {
