@@ -42,7 +42,7 @@ module.exports = {
       CFBundleAllowMixedLocalizations: true,
       ITSAppUsesNonExemptEncryption: false,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
-      // Or a restored phone would have the files without their scenes, and sweep them away.
+      // Or a restored phone would lose its settings, its packs and the deletes that are waiting.
       RCTAsyncStorageExcludeFromBackup: false,
     },
   },

@@ -24,7 +24,7 @@ export function backupPath(sceneId: string): string {
   return `${BACKUPS_FOLDER}/${sceneId}`
 }
 
-/** Of a backup too. */
+/** The scene that a file or a backup belongs to. */
 export function sceneIdOfFile(path: string): string {
   return path.split('/')[1]
 }

@@ -15,7 +15,7 @@ interface Recorder {
   problem: RecorderProblem | null
   /** Set while the microphone hears. The level is from 0 to 1. */
   live: { elapsedMs: number; level: number } | null
-  /** It stays until a longer hold replaces it, so a slip loses nothing. */
+  /** It stays until a hold that is long enough replaces it, so a slip loses nothing. */
   draft: { id: string; recording: Recording } | null
   tip: 'tooShort' | 'sayAgain' | null
   hold(): void
