@@ -1,26 +1,13 @@
-const { act, configure } = require('@testing-library/react-native')
-const { AppState, NativeModules } = require('react-native')
+const { configure } = require('@testing-library/react-native')
+const { AppState } = require('react-native')
 
 configure({ asyncUtilTimeout: 20_000 })
 
-const FRAME_MS = 16
 const listeners = new Set()
 
-/** The tab navigator follows the end of its transition with a timer of its own. */
-function endAnimation(onEnd) {
-  const later = setTimeout
-  globalThis.setTimeout = (run, ms) => later(() => act(() => void run()), ms)
-  act(() => {
-    onEnd({ finished: true })
-    globalThis.setTimeout = later
-  })
-}
-
 beforeEach(() => {
-  // A screen's transition ends on a timer, which may fall between two steps of a test.
-  NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
-    (id, node, config, onEnd) => setTimeout(() => endAnimation(onEnd), FRAME_MS)
-  )
+  // The app runs on real timers, so its loads and transitions also end between a test's steps.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
   AppState.currentState = 'active'
   AppState.addEventListener = (event, listener) => {
     if (event === 'change') listeners.add(listener)
