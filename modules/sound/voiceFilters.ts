@@ -2,7 +2,7 @@ import type { VoiceFilter } from '@config/types/scene'
 import { butterworth } from './butterworth'
 import { lowerPitch } from './pitchShift'
 import { normalise, samplesIn } from './samples'
-import { runWhole, type Sliced } from './slices'
+import type { Sliced } from './slices'
 import { addBreathing, addClick, addReverb, distort } from './voiceEffects'
 
 /** Four semitones down. */
@@ -54,19 +54,11 @@ const RECIPES: Record<VoiceFilter, Recipe> = {
   },
 }
 
+/** Returns new samples, and leaves the raw ones as they are. */
 export function filterVoice(
   samples: Float32Array,
   sampleRate: number,
   filter: VoiceFilter
 ): Sliced<Float32Array> {
   return RECIPES[filter](samples, sampleRate)
-}
-
-/** `filterVoice` in one go. It returns new samples, and leaves the raw ones as they are. */
-export function applyVoiceFilter(
-  samples: Float32Array,
-  sampleRate: number,
-  filter: VoiceFilter
-): Float32Array {
-  return runWhole(filterVoice(samples, sampleRate, filter))
 }

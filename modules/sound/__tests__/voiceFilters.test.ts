@@ -10,7 +10,10 @@ import {
   whiteNoise,
 } from '@test/fixtures/signals'
 import { rootMeanSquare } from '../envelope'
-import { applyVoiceFilter, filterVoice } from '../voiceFilters'
+import { runWhole } from '../slices'
+import { filterVoice } from '../voiceFilters'
+
+const applyVoiceFilter = (...job) => runWhole(filterVoice(...job))
 
 describe.each([16_000, 24_000, 44_100, 48_000])('at %i Hz', (rate) => {
   const between = (samples, from, to) =>
