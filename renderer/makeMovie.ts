@@ -51,7 +51,7 @@ export async function makeMovie({ take, smoothing }: Job, bridge: Bridge): Promi
     picture = await openPicture(engine, (path) => readAsset(bridge, path), smoothing)
     const preview = createPreview()
     picture.drawPoster()
-    preview.update(picture.canvas)
+    preview.update(picture.pixels)
     const poster = preview.toJpeg()
     const soundBlocks = mixMovie(engine, await loadSounds(engine, bridge))
 
@@ -60,7 +60,7 @@ export async function makeMovie({ take, smoothing }: Job, bridge: Bridge): Promi
       const block = index % FRAMES_PER_SECOND === 0 && soundBlocks.next().value
       if (block) await encoder.addSound(block)
       const frame = picture.draw(index)
-      if (index % PREVIEW_EVERY_FRAMES === 0) preview.update(frame)
+      if (index % PREVIEW_EVERY_FRAMES === 0) preview.update(picture.pixels)
       if (performance.now() - reportedAt >= REPORT_EVERY_MS) {
         bridge.send({ type: 'progress', doneMs: frameTimeMs(index) })
         reportedAt = performance.now()

@@ -21,7 +21,8 @@ const POSTER_SHARE = 0.4
 
 /** Drawing throws once the GL context has been lost, which by itself would only give black. */
 export interface Picture {
-  readonly canvas: HTMLCanvasElement
+  /** What was last drawn, as RGBA from the bottom row up. */
+  readonly pixels: Uint8Array
   /** The caller closes it. */
   draw(index: number): VideoFrame
   drawPoster(): void
@@ -104,12 +105,13 @@ export async function openPicture(
     if (drawnIndex !== index) drawLayers(index)
     // GL works on the next frame while this one is converted, smoothed and encoded.
     drawLayers(index + 1)
-    toI420(readBack.fetch(index), width, height, planes)
+    readBack.fetch(index)
+    toI420(readBack.pixels, width, height, planes)
     if (layersAt(timing, frameTimeMs(index)).actionMs !== null) smoothEdges?.()
   }
 
   return {
-    canvas: renderer.domElement,
+    pixels: readBack.pixels,
     draw(index) {
       checked(() => readFrame(index))
       return new VideoFrame(planes, {
@@ -123,7 +125,11 @@ export async function openPicture(
     },
     drawPoster() {
       drawnIndex = null
-      checked(() => drawAction(timing.actionMs * POSTER_SHARE, null))
+      checked(() => {
+        drawAction(timing.actionMs * POSTER_SHARE, null)
+        readBack.request(0)
+        readBack.fetch(0)
+      })
     },
     dispose() {
       stage.dispose()

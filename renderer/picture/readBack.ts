@@ -4,8 +4,9 @@ import { MOVIE_SIZE } from '@config/movieFormat'
 export interface ReadBack {
   /** Has GL copy the canvas once it is drawn, and doesn't wait for that. */
   request(index: number): void
-  /** RGBA from the bottom row up. The next call overwrites it. */
-  fetch(index: number): Uint8Array
+  /** Waits for that copy, and puts it in `pixels`. */
+  fetch(index: number): void
+  readonly pixels: Uint8Array
 }
 
 export function createReadBack(gl: WebGL2RenderingContext): ReadBack {
@@ -29,7 +30,7 @@ export function createReadBack(gl: WebGL2RenderingContext): ReadBack {
     fetch(index) {
       bind(index)
       gl.getBufferSubData(gl.PIXEL_PACK_BUFFER, 0, pixels)
-      return pixels
     },
+    pixels,
   }
 }
