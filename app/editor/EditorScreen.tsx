@@ -8,29 +8,18 @@ import { useLayout } from '@hooks/useLayout'
 import { useLiveSound } from '@hooks/useLiveSound'
 import { useAppDispatch, useAppSelector } from '@hooks/useStore'
 import { useViewPoint } from '@hooks/useViewPoint'
-import { castOf } from '@modules/performance/cast'
 import { addPlacement, findPlacement } from '@modules/scene/placements'
 import type { StageHandle } from '@stage/types'
 import { selectIsReadOnly, selectScene } from '@state/selectors'
 import { flushSaves } from '@state/workflows/saving'
 import type { ScreenProps } from '../navigation/routes'
-import { CameraMarker } from './cameras/CameraMarker'
-import { DialogueProvider } from './dialogue/DialogueContext'
-import { Dock } from './dock/Dock'
 import { EditorContext, type Speech } from './EditorContext'
-import { EditorHud } from './EditorHud'
+import { EditorControls } from './EditorControls'
 import { editorLayout, isPaletteTab, type TabName } from './editorLayout'
-import { FirstHints } from './FirstHints'
-import { MuteBanner } from './MuteBanner'
-import { FigureHandles } from './stage/FigureHandles'
-import { FigureTag } from './stage/FigureTag'
-import { SpeechBubble } from './stage/SpeechBubble'
 import { StageContext } from './stage/StageContext'
-import { StageGestures } from './stage/StageGestures'
 import { createStaging } from './stage/staging'
 import { useFraming } from './stage/useFraming'
 import { useThumbnail } from './stage/useThumbnail'
-import { StageShelf } from './StageShelf'
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement | null {
   const scene = useAppSelector((state) => selectScene(state, route.params.sceneId))
@@ -54,7 +43,8 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
   const [speech, setSpeech] = useState<Speech | null>(null)
   const [incomingModelId, preload] = useState<string | null>(null)
   const [drawnModelIds, setDrawnModelIds] = useState<string[] | null>(null)
-  const layout = editorLayout(useLayout(), tab)
+  const windowLayout = useLayout()
+  const layout = useMemo(() => editorLayout(windowLayout, tab), [windowLayout, tab])
 
   // Undo can take the chosen figure away, or put it back in a hand.
   const chosen = findPlacement(scene, chosenId)
@@ -75,6 +65,14 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
     },
     [staging]
   )
+  const editor = useMemo(
+    () => ({ scene, readOnly, selectedId, select, showSpeech }),
+    [scene, readOnly, selectedId, showSpeech]
+  )
+  const stage = useMemo(
+    () => ({ view, staging, layout, toViewPoint, preload }),
+    [view, staging, layout, toViewPoint]
+  )
 
   useEffect(() => staging.setView(view), [staging, view])
   useEffect(() => staging.setScene(scene), [staging, scene])
@@ -85,43 +83,24 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
   useFocusEffect(useCallback(() => () => void dispatch(flushSaves()), [dispatch]))
 
   return (
-    <EditorContext value={{ scene, readOnly, selectedId, select, showSpeech }}>
-      <StageContext value={{ view, staging, layout, toViewPoint, preload }}>
-        <DialogueProvider>
-          <View ref={root} style={styles.screen}>
-            <StageView
-              ref={setView}
-              scene={stocked}
-              playing={speech !== null}
-              picture={() => ({
-                frame: staging.nextFrame(layout.aspect),
-                ringedIds: [staging.draft()?.ringedId ?? ringedId ?? []].flat(),
-                inset: layout.inset,
-              })}
-              onDrawn={staging.reportDrawn}
-              onReady={() => setDrawnModelIds(stocked.placements.map(({ modelId }) => modelId))}
-              style={StyleSheet.absoluteFill}
-            />
-            {castOf(scene).map((member) => (
-              <FigureTag key={member.mark.id} member={member} />
-            ))}
-            <StageGestures />
-            {selected && isPaletteTab(tab) && !readOnly && <FigureHandles mark={selected} />}
-            {tab === 'Cameras' &&
-              !readOnly &&
-              scene.cameras.map(
-                (camera) => camera.enabled && <CameraMarker key={camera.slot} camera={camera} />
-              )}
-            {speech && <SpeechBubble speech={speech} />}
-            <EditorHud />
-            <StageShelf tab={tab} />
-            <View style={[styles.banner, layout.stage]}>
-              <MuteBanner />
-            </View>
-            <Dock onTab={setTab} />
-            <FirstHints tab={tab} />
-          </View>
-        </DialogueProvider>
+    <EditorContext value={editor}>
+      <StageContext value={stage}>
+        <View ref={root} style={styles.screen}>
+          <StageView
+            ref={setView}
+            scene={stocked}
+            playing={speech !== null}
+            picture={() => ({
+              frame: staging.nextFrame(layout.aspect),
+              ringedIds: [staging.draft()?.ringedId ?? ringedId ?? []].flat(),
+              inset: layout.inset,
+            })}
+            onDrawn={staging.reportDrawn}
+            onReady={() => setDrawnModelIds(stocked.placements.map(({ modelId }) => modelId))}
+            style={StyleSheet.absoluteFill}
+          />
+          <EditorControls tab={tab} speech={speech} onTab={setTab} />
+        </View>
       </StageContext>
     </EditorContext>
   )
@@ -129,5 +108,4 @@ function SceneEditor({ scene }: SceneEditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.night },
-  banner: { position: 'absolute', pointerEvents: 'box-none' },
 })

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import Lock from 'lucide-react-native/icons/lock'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
@@ -23,6 +23,35 @@ import { useEdit } from '../useEdit'
 /** Along the palette a drag scrolls it, so only a mouse gets this far. */
 const ALONG: [number, number] = [-40, 40]
 
+interface CardFaceProps extends Pick<Model, 'picturePath'> {
+  name: string
+  locked: boolean
+}
+
+/** Memoised, since every card renders again at each edit. */
+const CardFace = memo(function CardFace({
+  picturePath,
+  name,
+  locked,
+}: CardFaceProps): ReactElement {
+  const [firstWord, ...otherWords] = name.replace('-', '- ').split(' ')
+  return (
+    <>
+      <Picture path={picturePath} style={styles.picture}>
+        {locked && (
+          <View style={styles.veil}>
+            <IconTile icon={Lock} tone="brass" size={26} round />
+          </View>
+        )}
+      </Picture>
+      <View style={styles.name}>
+        <FittedText type="tiny">{firstWord}</FittedText>
+        {otherWords.length > 0 && <FittedText type="tiny">{otherWords.join(' ')}</FittedText>}
+      </View>
+    </>
+  )
+})
+
 interface ModelCardProps {
   model: Model
   locked: boolean
@@ -38,7 +67,6 @@ export function ModelCard({ model, locked, size }: ModelCardProps): ReactElement
   const { view, layout, preload } = useStage()
   const edit = useEdit()
   const name = t(model.nameKey)
-  const [firstWord, ...otherWords] = name.replace('-', '- ').split(' ')
 
   const { pan, unlessDragged } = useStageDrag(`card-${model.id}`, () => {
     if (!view) return null
@@ -72,17 +100,7 @@ export function ModelCard({ model, locked, size }: ModelCardProps): ReactElement
           onPress={unlessDragged(handlePress)}
           style={size}
         >
-          <Picture path={model.picturePath} style={styles.picture}>
-            {locked && (
-              <View style={styles.veil}>
-                <IconTile icon={Lock} tone="brass" size={26} round />
-              </View>
-            )}
-          </Picture>
-          <View style={styles.name}>
-            <FittedText type="tiny">{firstWord}</FittedText>
-            {otherWords.length > 0 && <FittedText type="tiny">{otherWords.join(' ')}</FittedText>}
-          </View>
+          <CardFace picturePath={model.picturePath} name={name} locked={locked} />
         </Card>
       </View>
     </GestureDetector>
