@@ -1,43 +1,28 @@
-import MessageCircleMore from 'lucide-react-native/icons/message-circle-more'
 import Trash2 from 'lucide-react-native/icons/trash-2'
-import Video from 'lucide-react-native/icons/video'
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { Gesture, GestureDetector, ScrollView } from 'react-native-gesture-handler'
 import { Adjustable } from '@components/ui/Adjustable'
-import { Face } from '@components/ui/Face'
-import { Icon } from '@components/ui/Icon'
 import { Panel } from '@components/ui/Panel'
 import { Text } from '@components/ui/Text'
 import { Tool } from '@components/ui/Tool'
 import { COLORS, SPACE } from '@constants/theme'
 import { useViewPoint, type WindowPoint } from '@hooks/useViewPoint'
-import {
-  type Block,
-  blockNear,
-  cutBlocks,
-  figureBlocks,
-  lineBlocks,
-} from '@modules/directing/blocks'
+import { type Block, blockNear } from '@modules/directing/blocks'
 import { clamp } from '@modules/math/scalar'
 import { formatClock } from '@modules/text/clock'
 import { useDirected } from '../live/useDirected'
 import type { LiveSet } from '../live/useSet'
 import { Playhead } from './Playhead'
 import { HEAD_WIDTH, ROW_HEIGHT, TimelineRow } from './TimelineRow'
+import { type Track, tracksOf } from './timelineTracks'
 
 /** The timeline grows by this much whenever the playhead or the moves reach its end. */
 const SPAN_STEP_MS = 10_000
 const FINGER_SLACK = 14
 const SCRUB_SLOP = 4
 const ROW_KEYS: Partial<Record<string, number>> = { PageUp: -1, PageDown: 1 }
-
-interface Track {
-  id: string
-  head: ReactNode
-  blocks: Block[]
-}
 
 interface TimelineProps {
   set: LiveSet
@@ -66,20 +51,10 @@ export function Timeline({
   )
   const pixelsPerMs = width / spanMs
 
-  const take = { ...director.engine.take, performance }
-  const figureTracks = cast.map((member): Track => ({
-    id: member.mark.id,
-    head: <Face modelId={member.mark.modelId} size={28} />,
-    blocks: figureBlocks(performance, member),
-  }))
-  const sceneTracks: Track[] = [
-    {
-      id: 'lines',
-      head: <Icon shape={MessageCircleMore} color="brass" />,
-      blocks: lineBlocks(take),
-    },
-    { id: 'cuts', head: <Icon shape={Video} color="sky" />, blocks: cutBlocks(take, spanMs) },
-  ]
+  const { figureTracks, sceneTracks } = useMemo(
+    () => tracksOf({ ...director.engine.take, performance }, cast, spanMs),
+    [director, performance, cast, spanMs]
+  )
 
   // Delete is offered for the block under the playhead, in the row that was tapped or selected last.
   const trackId = tapped?.starId === star?.mark.id ? tapped?.trackId : star?.mark.id
@@ -128,7 +103,7 @@ export function Timeline({
       {...track}
       isCurrent={track.id === trackId}
       cast={cast}
-      chosen={chosen}
+      chosen={track.id === trackId ? chosen : undefined}
       pixelsPerMs={pixelsPerMs}
       onTap={(touch) => handleTap(track, touch)}
     />

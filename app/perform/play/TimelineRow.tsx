@@ -1,71 +1,28 @@
-import LogIn from 'lucide-react-native/icons/log-in'
-import LogOut from 'lucide-react-native/icons/log-out'
-import Video from 'lucide-react-native/icons/video'
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { ACTION_ICONS } from '@components/ActionDiscs'
-import { Face } from '@components/ui/Face'
-import { Icon, type IconShape } from '@components/ui/Icon'
-import { Text } from '@components/ui/Text'
-import { COLORS, OUTLINE, SPACE, type Tone, TONES } from '@constants/theme'
+import { COLORS, SPACE } from '@constants/theme'
 import type { WindowPoint } from '@hooks/useViewPoint'
-import type { Block } from '@modules/directing/blocks'
-import type { CastMember } from '@modules/performance/cast'
+import { TimelineBlocks, type TimelineBlocksProps } from './TimelineBlocks'
 
 export const ROW_HEIGHT = 30
 export const HEAD_WIDTH = 34
-const NARROWEST_BLOCK = 8
 
-/** The widths from which a block has room for its icon, and for its name too. */
-const ROOM = { icon: 17, name: 66, number: 34, face: 44 }
-
-interface Look {
-  tone: Tone
-  icon?: IconShape
-  name: string
-}
-
-function lookOf(block: Block, t: (key: string) => string): Look {
-  if (block.row === 'lines') return { tone: TONES.brass, name: String(block.number) }
-  if (block.row === 'cuts') {
-    return {
-      tone: [TONES.blue, TONES.violet, TONES.raised][block.slot - 1],
-      icon: Video,
-      name: String(block.slot),
-    }
-  }
-  const { kind } = block
-  const name = t(`actions.${kind}`)
-  if (kind === 'enter' || kind === 'exit')
-    return { tone: TONES.violet, icon: kind === 'enter' ? LogIn : LogOut, name }
-  return { tone: TONES[kind], icon: ACTION_ICONS[kind], name }
-}
-
-interface TimelineRowProps {
+interface TimelineRowProps extends TimelineBlocksProps {
   id: string
   head: ReactNode
-  blocks: Block[]
   /** The row that was tapped or selected last. */
   isCurrent: boolean
-  cast: CastMember[]
-  chosen: Block | undefined
-  pixelsPerMs: number
   onTap(touch: WindowPoint): void
 }
 
 export function TimelineRow({
   id,
   head,
-  blocks,
   isCurrent,
-  cast,
-  chosen,
-  pixelsPerMs,
   onTap,
+  ...blocks
 }: TimelineRowProps): ReactElement {
-  const { t } = useTranslation()
   return (
     <GestureDetector
       gesture={Gesture.Tap().withTestId(`tap-${id}`).runOnJS(true).onStart(onTap)}
@@ -74,37 +31,7 @@ export function TimelineRow({
       <View testID="timeline-row" collapsable={false} style={styles.row}>
         <View style={styles.head}>{head}</View>
         <View style={[styles.track, isCurrent && styles.current]}>
-          {blocks.map((block, index) => {
-            const { tone, icon, name } = lookOf(block, t)
-            const width = Math.max(NARROWEST_BLOCK, (block.endMs - block.startMs) * pixelsPerMs - 1)
-            const nameFits =
-              width >= (block.row === 'figure' ? ROOM.name : icon ? ROOM.number : ROOM.icon)
-            const place = {
-              left: block.startMs * pixelsPerMs,
-              width,
-              backgroundColor: tone.fill[tone.text === 'ink' ? 1 : 0],
-            }
-            return (
-              <View
-                key={index}
-                testID="timeline-block"
-                style={[styles.block, place, block === chosen && styles.chosen]}
-              >
-                {icon && width >= ROOM.icon && <Icon shape={icon} size={15} color={tone.text} />}
-                {block.row === 'lines' && width >= ROOM.face && (
-                  <Face
-                    modelId={cast.find(({ mark }) => mark.id === block.placementId)?.mark.modelId}
-                    size={22}
-                  />
-                )}
-                {nameFits && (
-                  <Text type="tiny" color={tone.text} numberOfLines={1}>
-                    {name}
-                  </Text>
-                )}
-              </View>
-            )
-          })}
+          <TimelineBlocks {...blocks} />
         </View>
       </View>
     </GestureDetector>
@@ -116,15 +43,4 @@ const styles = StyleSheet.create({
   head: { width: HEAD_WIDTH, justifyContent: 'center' },
   track: { flex: 1, overflow: 'hidden', borderRadius: SPACE.s, backgroundColor: COLORS.ink },
   current: { backgroundColor: COLORS.raised },
-  block: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 3,
-    borderRadius: SPACE.s,
-  },
-  chosen: { borderWidth: OUTLINE, borderColor: COLORS.white },
 })
