@@ -123,6 +123,13 @@ async function fullDisk(guide: Guide) {
   await tap(text.perform.stop)
   await page.getByText(text.perform.unsavedTitle).waitFor()
   await stop('record-unsaved')
+
+  await tap(text.perform.throwAway)
+  await button(page, text.editor.play).click()
+  await button(page, text.perform.pause).waitFor()
+  await tap(text.actions.swing, text.common.back)
+  await page.getByText(text.perform.unsavedMovesTitle).waitFor()
+  await stop('play-unsaved')
 }
 
 export const EDITOR_WALKS = { titles, stage, staging, voice, fullDisk }
