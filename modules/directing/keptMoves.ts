@@ -25,12 +25,16 @@ function lastActingMs(take: Take): number {
   return Math.max(lastWordMs(take), ...moveEnds) + TAIL_MS
 }
 
-function lastHappeningMs(take: Take): number {
-  const lastShotEnd = (take.performance.cuts.at(-1)?.at ?? 0) + SHORTEST_SHOT_MS
-  return Math.max(lastShotEnd, lastActingMs(take))
-}
+const lastCutMs = (take: Take): number => take.performance.cuts.at(-1)?.at ?? 0
 
-const endsWithRest = (take: Take): boolean => take.performance.durationMs > lastHappeningMs(take)
+/** Its length is its own, and follows from neither the acting nor the last shot. */
+function endsWithRest(take: Take): boolean {
+  const { durationMs } = take.performance
+  return (
+    durationMs > Math.max(lastActingMs(take), MIN_ACTION_MS) &&
+    durationMs !== lastCutMs(take) + SHORTEST_SHOT_MS
+  )
+}
 
 /**
  * A performance as a scene keeps it: with nothing of deleted figures, and long enough for every move
@@ -42,7 +46,9 @@ export function asKeptMoves(take: Take, before: Take = take): Performance {
   if (!hasEvents(performance)) return EMPTY_PERFORMANCE
   const after = { ...take, performance }
   const keepsRest = endsWithRest(before) && lastActingMs(after) >= lastActingMs(before)
-  const neededMs = Math.max(lastHappeningMs(after), keepsRest ? before.performance.durationMs : 0)
+  const restMs = keepsRest ? before.performance.durationMs : 0
+  const lastShotEndMs = restMs > lastCutMs(after) ? restMs : lastCutMs(after) + SHORTEST_SHOT_MS
+  const neededMs = Math.max(lastActingMs(after), lastShotEndMs)
   return { ...performance, durationMs: clamp(neededMs, MIN_ACTION_MS, MAX_MOVIE_MS) }
 }
 

@@ -169,6 +169,7 @@ describe('Play', () => {
 
   test.each([
     ['a recording keeps its length', 30_000, 30_000],
+    ['so does one that stopped just after a cut', 21_000, 21_000],
     ['moves that ended with their last shot still do', 21_500, 6500],
   ])('when the cameras are cut again, %s', (_, durationMs, expectedMs) => {
     const cuts = [{ at: 20_000, slot: 3 }]
