@@ -27,7 +27,7 @@ export function UnsavedDialog({
   const notice = useAppSelector(selectNotice)
   // A failed save's notice would cover the dialog, which says the same.
   useLayoutEffect(() => {
-    if (notice) dispatch(noticeDismissed())
+    if (notice && notice.key !== 'storage.movesNewer') dispatch(noticeDismissed())
   }, [dispatch, notice])
 
   return (

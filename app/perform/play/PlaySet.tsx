@@ -98,7 +98,13 @@ export function PlaySet({ take, hasNewMoves, onMovie, onRecord }: PlaySetProps):
   )
   const timeline = { set, onDelete: isReadOnly ? undefined : deleteBlock }
   const movie = { disabled: !hasMoves, making }
-  const transport = <Transport director={director} canRecord={!isReadOnly} onRecord={onRecord} />
+  const transport = (
+    <Transport
+      director={director}
+      canRecord={!isReadOnly}
+      onRecord={() => void finish().then(({ isSaved }) => isSaved && onRecord())}
+    />
+  )
   const unsaved = unsavedChoices && (
     <UnsavedDialog title={t('perform.unsavedMovesTitle')} {...unsavedChoices} />
   )

@@ -13,7 +13,9 @@ export function useWayOut(finish: Rehearsal['finish']): UnsavedChoices | null {
   function leave(action: NavigationAction): void {
     run(async () => {
       setRefused(null)
-      if ((await finish()).isSaved) navigation.dispatch(action)
+      const { isSaved } = await finish()
+      // Only a movie replaces Play with moves unsaved, and its take holds them.
+      if (isSaved || action.type === 'REPLACE') navigation.dispatch(action)
       else setRefused(action)
     })
   }
@@ -22,7 +24,10 @@ export function useWayOut(finish: Rehearsal['finish']): UnsavedChoices | null {
   return (
     refused && {
       onRetry: () => leave(refused),
-      onThrowAway: () => navigation.dispatch(refused),
+      onThrowAway() {
+        setRefused(null)
+        navigation.dispatch(refused)
+      },
       onClose: () => setRefused(null),
     }
   )

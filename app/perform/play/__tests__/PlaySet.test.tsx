@@ -29,7 +29,7 @@ test('passes that a full disk refused are undone one by one, and saved once ther
   await press('Fall')
   await press('Undo')
   await press('Record')
-  await press('Close')
+  expect(screen.getByText(/This device is full/)).toBeOnTheScreen()
   await press('Back')
   await press('Retry')
   expect(screen.getByText('Your moves aren’t saved yet')).toBeOnTheScreen()
