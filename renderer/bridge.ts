@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js'
+import { toByteArray } from 'base64-js'
 import {
   type HostMessage,
   type PageMessage,
@@ -31,10 +31,21 @@ interface Waiter {
   reject(error: RenderError): void
 }
 
+const BYTES_PER_CALL = 8192
+
 function send(message: PageMessage): void {
   const text = JSON.stringify(message)
   if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(text)
   else window.parent.postMessage(text, '/')
+}
+
+/** base64-js makes a string of every three bytes, which swells the heap over a long movie. */
+function toBase64(bytes: Uint8Array): string {
+  let text = ''
+  for (let at = 0; at < bytes.length; at += BYTES_PER_CALL) {
+    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + BYTES_PER_CALL))
+  }
+  return btoa(text)
 }
 
 export function openBridge(onJob: (job: Job, bridge: Bridge) => void): void {
@@ -62,7 +73,7 @@ export function openBridge(onJob: (job: Job, bridge: Bridge) => void): void {
     send,
     read: (source) => ask((id) => send({ type: 'need', id, source })),
     write: (bytes, position) =>
-      ask((id) => send({ type: 'chunk', id, position, bytes: fromByteArray(bytes) })),
+      ask((id) => send({ type: 'chunk', id, position, bytes: toBase64(bytes) })),
     breathe: () => ask((id) => loop.port2.postMessage(id)),
   }
 

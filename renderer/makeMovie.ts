@@ -48,12 +48,16 @@ export async function makeMovie({ take, smoothing }: Job, bridge: Bridge): Promi
   const encoder = await openEncoder(totalMs, bridge.write)
   let picture: Picture | undefined
   try {
-    picture = await openPicture(engine, (path) => readAsset(bridge, path), smoothing)
+    const [opened, sounds] = await Promise.all([
+      openPicture(engine, (path) => readAsset(bridge, path), smoothing),
+      loadSounds(engine, bridge),
+    ])
+    picture = opened
     const preview = createPreview()
     picture.drawPoster()
     preview.update(picture.pixels)
     const poster = preview.toJpeg()
-    const soundBlocks = mixMovie(engine, await loadSounds(engine, bridge))
+    const soundBlocks = mixMovie(engine, sounds)
 
     let reportedAt = performance.now()
     for (let index = 0; index < frameCount(totalMs); index++) {

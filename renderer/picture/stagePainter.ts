@@ -57,8 +57,8 @@ export function createStagePainter(
   function draw(parts: { scenery: boolean; action: boolean }): void {
     stage.scenery.visible = parts.scenery
     stage.action.visible = parts.action
-    renderer.clear()
-    if (!parts.scenery) renderer.render(backdrop, stage.camera)
+    if (parts.scenery) renderer.clear()
+    else renderer.render(backdrop, stage.camera)
     renderer.render(stage.scene, stage.camera)
   }
 
