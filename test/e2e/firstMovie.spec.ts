@@ -83,7 +83,7 @@ for (const [hand, { tap, drag }] of Object.entries(HANDS)) {
 
       const swingAt = tracks.flat().find(({ kind }) => kind === 'swing').at
       const cutAt = performance.cuts[0].at
-      const movie = await decodeMovie(page, [cutAt - 70, cutAt - 1, cutAt + 34])
+      const movie = await decodeMovie(page, [cutAt - 70, cutAt - 5, cutAt + 34])
       expect(Math.abs(movie.frameCount - performance.durationMs * 0.03)).toBeLessThanOrEqual(1)
       expect(Math.abs(movie.durationMs - performance.durationMs)).toBeLessThan(100)
       expect(loudnessBetween(movie.left, swingAt - 800, swingAt - 50)).toBeLessThan(0.001)

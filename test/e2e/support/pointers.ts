@@ -1,4 +1,6 @@
 const STEPS = 8
+/** A finger that lifts at speed flings, and Chromium spends the next tap on stopping that. */
+const REST_MS = 120
 
 const between = (from, to, share) => ({
   x: from.x + (to.x - from.x) * share,
@@ -25,6 +27,7 @@ export async function dragByFingers(page, ...paths) {
     })
   await touch('touchStart', 0)
   for (let step = 1; step <= STEPS; step++) await touch('touchMove', step / STEPS)
+  await page.waitForTimeout(REST_MS)
   await touch('touchEnd', 1)
   await devtools.detach()
 }
